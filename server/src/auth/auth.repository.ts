@@ -1,0 +1,73 @@
+import { sql, type Insertable } from 'kysely';
+import type { Database } from '../database/connection.js';
+import type { Tables } from '../database/tables.js';
+import type { Caller } from '../http/authenticate.js';
+import { USER_COLUMNS } from '../users/users.repository.js';
+
+export async function insertSession(
+  database: Database,
+  session: Insertable<Tables['sessions']>,
+): Promise<string> {
+  const row = await database
+    .insertInto('sessions')
+    .values(session)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return row.id;
+}
+
+export async function insertSessionToken(
+  database: Database,
+  sessionToken: Insertable<Tables['sessionTokens']>,
+): Promise<void> {
+  await database.insertInto('sessionTokens').values(sessionToken).execute();
+}
+
+export function findCallerBySessionToken(
+  database: Database,
+  tokenHash: string,
+): Promise<Caller | undefined> {
+  return database
+    .selectFrom('sessionTokens')
+    .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([...USER_COLUMNS, 'sessionTokens.sessionId'])
+    .where('sessionTokens.tokenHash', '=', tokenHash)
+    .where('sessionTokens.expiresAt', '>', new Date())
+    .executeTakeFirst();
+}
+
+/** Moves the expiry of an unexpired session to `expiresAt`. */
+export function extendSession(
+  database: Database,
+  refreshTokenHash: string,
+  expiresAt: Date,
+): Promise<{ id: string; isUserActive: boolean } | undefined> {
+  return database
+    .updateTable('sessions')
+    .from('users')
+    .set({ expiresAt })
+    .whereRef('users.id', '=', 'sessions.userId')
+    .where('refreshTokenHash', '=', refreshTokenHash)
+    .where('expiresAt', '>', new Date())
+    .returning(['sessions.id', 'users.active as isUserActive'])
+    .executeTakeFirst();
+}
+
+/** Sets `graceStartedAt` unless it is set, and returns it. */
+export async function startGracePeriod(
+  database: Database,
+  sessionId: string,
+): Promise<Date | undefined> {
+  const row = await database
+    .updateTable('sessions')
+    .set({ graceStartedAt: sql`coalesce(grace_started_at, now())` })
+    .where('id', '=', sessionId)
+    .returning('graceStartedAt')
+    .executeTakeFirst();
+  return row?.graceStartedAt ?? undefined;
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

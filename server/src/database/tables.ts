@@ -1,0 +1,64 @@
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Field } from '../modules/fields.schemas.js';
+import type { Role } from '../users/users.schemas.js';
+import type { ReportTables } from './reportTables.js';
+
+export interface Tables extends ReportTables {
+  companies: { id: Generated<string>; name: string; createdAt: Generated<Date> };
+  sites: {
+    id: Generated<string>;
+    companyId: string;
+    name: string;
+    timeZone: string;
+    deletedAt: Date | null;
+  };
+  users: {
+    id: Generated<string>;
+    authSubject: Generated<string>;
+    companyId: string;
+    email: string;
+    displayName: string;
+    role: Role;
+    active: Generated<boolean>;
+    /** Null until the invitation is accepted. */
+    passwordHash: string | null;
+    onStatus: Generated<boolean>;
+    createdAt: Generated<Date>;
+  };
+  /** Past assignments stay, because a report captured offline may arrive after `unassignedAt`. */
+  siteAssignments: { userId: string; siteId: string; unassignedAt: Date | null };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    refreshTokenHash: string;
+    expiresAt: Date;
+    /** The time of the session's first request after its user was deactivated. */
+    graceStartedAt: Date | null;
+  };
+  sessionTokens: { tokenHash: string; sessionId: string; expiresAt: Date };
+  passwordTokens: {
+    tokenHash: string;
+    userId: string;
+    purpose: 'invitation' | 'reset';
+    expiresAt: Date;
+    usedAt: Date | null;
+  };
+  modules: {
+    id: Generated<string>;
+    companyId: string;
+    name: string;
+    icon: string;
+    active: Generated<boolean>;
+    version: Generated<number>;
+    createdAt: Generated<Date>;
+    deletedAt: Date | null;
+  };
+  moduleVersions: {
+    moduleId: string;
+    version: number;
+    fields: JSONColumnType<Field[]>;
+    createdAt: Generated<Date>;
+  };
+  /** A row means `onNew` is true for this user, site and module. */
+  subscriptions: { siteId: string; moduleId: string; userId: string };
+}
