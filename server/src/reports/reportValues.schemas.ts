@@ -21,3 +21,6 @@ export const labelValuesSchema = z.record(z.string(), z.string()).meta({
   description: 'Values of the scanned label by GS1 application identifier.',
 });
 export type LabelValues = z.infer<typeof labelValuesSchema>;
+
+/** An ISO 8601 instant in a request. */
+export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));

@@ -32,6 +32,7 @@ const statusChangeSchema = z
     at: timestampSchema,
   })
   .meta({ id: 'StatusChange' });
+export type StatusChange = z.infer<typeof statusChangeSchema>;
 
 const reportEditSchema = z
   .object({
@@ -40,6 +41,7 @@ const reportEditSchema = z
     at: timestampSchema,
   })
   .meta({ id: 'ReportEdit' });
+export type ReportEdit = z.infer<typeof reportEditSchema>;
 
 export const reportSummarySchema = z
   .object({

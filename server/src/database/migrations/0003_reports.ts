@@ -20,7 +20,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       reference text,
       label_values jsonb not null default '{}',
       field_values jsonb not null,
-      search_text text not null default '',
+      search_text text not null,
+      first_choice text,
+      photo_ids uuid[] not null,
       status text not null default 'open'
         check (status in ('open', 'in_progress', 'resolved', 'closed')),
       revision integer not null default 1,
@@ -40,9 +42,17 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on reports (author_id, reported_at desc, id desc);
     create index on reports using gin (search_text gin_trgm_ops);
 
+    create table report_claims (
+      report_id uuid not null,
+      author_id uuid not null,
+      primary key (report_id, author_id)
+    );
+
     create table report_tombstones (
       report_id uuid not null,
       author_id uuid not null references users,
+      company_id uuid references companies,
+      site_id uuid references sites,
       deleted_at timestamptz(3) not null default now(),
       primary key (report_id, author_id)
     );
@@ -62,6 +72,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       height integer not null,
       bytes integer not null,
       primary key (report_id, id)
+    );
+
+    create table photo_removals (
+      report_id uuid not null,
+      photo_id uuid not null,
+      due_at timestamptz(3) not null,
+      primary key (report_id, photo_id)
     );
 
     create table comments (
