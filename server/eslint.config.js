@@ -17,6 +17,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['templates/assets/*.js'],
+    languageOptions: { globals: { document: 'readonly', window: 'readonly' } },
+  },
+  {
     files: ['src/**/*.ts'],
     rules: {
       'no-restricted-imports': [

@@ -7,6 +7,7 @@ import type { Route } from './http/defineRoute.js';
 import { moduleRoutes } from './modules/modules.routes.js';
 import { notificationRoutes } from './notifications/notifications.routes.js';
 import { overviewRoutes } from './overview/overview.routes.js';
+import { pageRoutes } from './pages/pages.routes.js';
 import { photoRoutes } from './photos/photos.routes.js';
 import { reportRoutes } from './reports/reports.routes.js';
 import { siteRoutes } from './sites/sites.routes.js';
@@ -25,4 +26,5 @@ export const routes: Route[] = [
   ...moduleRoutes,
   ...siteRoutes,
   ...userRoutes,
+  ...pageRoutes,
 ];

@@ -71,3 +71,23 @@ export async function startGracePeriod(
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {
   await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
+
+export async function deleteUserSessions(
+  database: Database,
+  userId: string,
+  exceptSessionId: string | null = null,
+): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptSessionId)
+    .execute();
+}
+
+export async function clearGracePeriods(database: Database, userId: string): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ graceStartedAt: null })
+    .where('userId', '=', userId)
+    .execute();
+}

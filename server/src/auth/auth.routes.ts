@@ -18,8 +18,8 @@ export const authRoutes = [
     body: loginRequestSchema,
     statuses: { 200: 'The tokens and the user' },
     result: loginResultSchema,
-    async handle({ dependencies, body }, response) {
-      response.json(await logIn(dependencies, body));
+    async handle({ dependencies, body, ipAddress }, response) {
+      response.json(await logIn(dependencies, body, ipAddress));
     },
   }),
   definePublicRoute({

@@ -6,8 +6,10 @@ export const MAX_PASSWORD_LENGTH = 128;
 
 export const tokenSchema = z.string().min(1).max(200);
 
+export const existingPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
 export const loginRequestSchema = z
-  .object({ email: emailSchema, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) })
+  .object({ email: emailSchema, password: existingPasswordSchema })
   .meta({ id: 'LoginRequest' });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 

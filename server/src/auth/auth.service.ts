@@ -3,7 +3,11 @@ import type { Dependencies } from '../dependencies.js';
 import type { Caller } from '../http/authenticate.js';
 import { ApiError } from '../http/errors.js';
 import { computeExpiry, DAY_MS, HOUR_MS } from '../time.js';
-import { findCredentialsByEmail } from '../users/users.repository.js';
+import {
+  findCredentialsByEmail,
+  lockUser,
+  type UserCredentials,
+} from '../users/users.repository.js';
 import {
   deleteSession,
   extendSession,
@@ -13,6 +17,7 @@ import {
 import type { LoginRequest, LoginResult, RefreshResult } from './auth.schemas.js';
 import { assertWithinGracePeriod, createDeactivatedError } from './deactivation.js';
 import { verifyPassword } from './passwords.js';
+import { getSignInLimits, limitFailures } from './rateLimits.js';
 import { generateToken, hashToken } from './tokens.js';
 
 const SESSION_TOKEN_LIFETIME_MS = HOUR_MS;
@@ -43,20 +48,43 @@ export async function createSession(
   return { sessionToken: await issueSessionToken(database, sessionId), refreshToken };
 }
 
-export async function logIn(
-  { database }: Dependencies,
+function createCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'email or password is incorrect');
+}
+
+async function verifyCredentials(
+  database: Database,
   { email, password }: LoginRequest,
-): Promise<LoginResult> {
+): Promise<UserCredentials> {
   const credentials = await findCredentialsByEmail(database, email);
   const isPasswordValid = await verifyPassword(credentials?.passwordHash, password);
   if (!credentials || !isPasswordValid) {
-    throw new ApiError('invalid_credentials', 'email or password is incorrect');
+    throw createCredentialsError();
   }
-  const { user } = credentials;
+  return credentials;
+}
+
+export async function logIn(
+  { database, pool }: Dependencies,
+  request: LoginRequest,
+  ipAddress: string,
+): Promise<LoginResult> {
+  const limits = getSignInLimits(request.email, ipAddress);
+  const { user, passwordHash } = await limitFailures(pool, limits, () =>
+    verifyCredentials(database, request),
+  );
   if (!user.active) {
     throw createDeactivatedError();
   }
-  return { ...(await createSession(database, user.id)), user };
+  return database.transaction().execute(async (transaction) => {
+    // A password change during the verification would otherwise not revoke this session.
+    await lockUser(transaction, user.id);
+    const currentCredentials = await findCredentialsByEmail(transaction, user.email);
+    if (currentCredentials?.passwordHash !== passwordHash) {
+      throw createCredentialsError();
+    }
+    return { ...(await createSession(transaction, user.id)), user };
+  });
 }
 
 export function refreshSession(

@@ -1,8 +1,10 @@
-import { parseConfig } from '../config.js';
 import { migrateDatabase } from '../database/migrate.js';
-import { createDependencies } from '../dependencies.js';
+import { runCommand } from './runCommand.js';
+import { assertDatabaseReachable } from './startupChecks.js';
 
-const { pool } = createDependencies(parseConfig(process.env));
-const appliedNames = await migrateDatabase(pool);
-await pool.end();
-console.log(`Applied migrations: ${appliedNames.join(', ') || 'none, the database is current'}`);
+await runCommand(async (dependencies) => {
+  await assertDatabaseReachable(dependencies);
+  const appliedNames = await migrateDatabase(dependencies.pool);
+  await dependencies.pool.end();
+  console.log(`Applied migrations: ${appliedNames.join(', ') || 'none, the database is current'}`);
+});

@@ -14,14 +14,22 @@ const migrations = {
   '0004_notifications': notifications,
 };
 
-/** Migrates the application schema and the job queue, and returns the applied migration names. */
-export async function migrateDatabase(pool: pg.Pool): Promise<string[]> {
-  await runMigrations({ pgPool: pool });
-  const migrator = new Migrator({
+function createMigrator(pool: pg.Pool): Migrator {
+  return new Migrator({
     db: createDatabase(pool),
     provider: { getMigrations: async () => migrations },
   });
-  const { error, results = [] } = await migrator.migrateToLatest();
+}
+
+export async function listPendingMigrations(pool: pg.Pool): Promise<string[]> {
+  const allMigrations = await createMigrator(pool).getMigrations();
+  return allMigrations.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
+}
+
+/** Migrates the application schema and the job queue, and returns the applied migration names. */
+export async function migrateDatabase(pool: pg.Pool): Promise<string[]> {
+  await runMigrations({ pgPool: pool });
+  const { error, results = [] } = await createMigrator(pool).migrateToLatest();
   if (error) {
     throw error;
   }

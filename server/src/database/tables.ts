@@ -1,4 +1,5 @@
 import type { Generated, JSONColumnType } from 'kysely';
+import type { PasswordTokenPurpose } from '../auth/passwords.schemas.js';
 import type { Field } from '../modules/fields.schemas.js';
 import type { Role } from '../users/users.schemas.js';
 import type { ReportTables } from './reportTables.js';
@@ -39,10 +40,12 @@ export interface Tables extends ReportTables {
   passwordTokens: {
     tokenHash: string;
     userId: string;
-    purpose: 'invitation' | 'reset';
+    purpose: PasswordTokenPurpose;
     expiresAt: Date;
     usedAt: Date | null;
   };
+  /** The table layout of rate-limiter-flexible. `expire` is in epoch milliseconds. */
+  rateLimits: { key: string; points: number; expire: string | null };
   modules: {
     id: Generated<string>;
     companyId: string;
@@ -50,6 +53,8 @@ export interface Tables extends ReportTables {
     icon: string;
     active: Generated<boolean>;
     version: Generated<number>;
+    /** Grows with every change, whereas `version` grows only with a change to the fields. */
+    revision: Generated<number>;
     createdAt: Generated<Date>;
     deletedAt: Date | null;
   };

@@ -1,13 +1,9 @@
-import { promisify } from 'node:util';
-import express, { type Express, type Request, type Response } from 'express';
+import type { Express, Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authenticateRequest, type AccessRule, type Caller } from './authenticate.js';
 import { parseInput } from './parseInput.js';
-
-const MAX_JSON_BODY_BYTES = 256 * 1024;
-
-const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_BYTES }));
+import { readJsonBody } from './readBody.js';
 
 /** One declaration from which both request validation and the OpenAPI operation derive. */
 export interface RouteContract<
@@ -38,6 +34,8 @@ export interface RouteContract<
 interface RouteInput<Params, Query, Body> {
   dependencies: Dependencies;
   request: Request;
+  /** The client's address according to `TRUST_PROXY`; empty if the client has disconnected. */
+  ipAddress: string;
   params: Params;
   query: Query;
   body: Body;
@@ -58,16 +56,15 @@ async function parseRequest<Params, Query, Body>(
   request: Request,
   response: Response,
 ): Promise<RouteInput<Params, Query, Body>> {
-  if (contract.body) {
-    await readJsonBody(request, response);
-  }
+  const body = contract.body && (await readJsonBody(request, response));
   // A part without a schema is undefined, and its type parameter is inferred as `unknown`.
   return {
     dependencies,
     request,
+    ipAddress: request.ip ?? '',
     params: (contract.params && parseInput(contract.params, request.params)) as Params,
     query: (contract.query && parseInput(contract.query, request.query)) as Query,
-    body: (contract.body && parseInput(contract.body, request.body)) as Body,
+    body: (contract.body && parseInput(contract.body, body)) as Body,
   };
 }
 

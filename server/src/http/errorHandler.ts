@@ -1,6 +1,6 @@
 import type { NextFunction, Request, Response } from 'express';
 import { z } from 'zod';
-import { ApiError, ValidationError } from './errors.js';
+import { ApiError, RateLimitError, ValidationError } from './errors.js';
 
 /** The errors that Express and its body parsers raise for a malformed request. */
 const requestErrorSchema = z.object({
@@ -43,6 +43,9 @@ export function handleError(
   if (response.headersSent) {
     next(error);
     return;
+  }
+  if (error instanceof RateLimitError) {
+    response.setHeader('Retry-After', error.retryAfterSeconds);
   }
   response.status(status).json({ code, message, details });
 }

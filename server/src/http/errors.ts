@@ -66,3 +66,26 @@ export class NotFoundError extends ApiError {
     super('not_found', `${resourceName} ${id} does not exist in the caller's scope`);
   }
 }
+
+/** Throws a `NotFoundError` for the first of `ids` that is not the id of a resource in `scope`. */
+export function assertIdsInScope(
+  resourceName: string,
+  ids: string[],
+  scope: { id: string }[],
+): void {
+  const scopeIds = new Set(scope.map((resource) => resource.id));
+  const unknownId = ids.find((id) => !scopeIds.has(id));
+  if (unknownId) {
+    throw new NotFoundError(resourceName, unknownId);
+  }
+}
+
+export class RateLimitError extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor(retryAfterMs: number) {
+    const retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
+    super('rate_limited', `Too many attempts; retry after ${retryAfterSeconds} seconds`);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

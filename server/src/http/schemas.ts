@@ -16,6 +16,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export const idSchema = z.uuid().toLowerCase();
 
+/** An array of ids, from which repeated ids are removed. */
+export function createIdSetSchema(maxSize: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .max(maxSize)
+    .overwrite((ids) => [...new Set(ids)]);
+}
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());

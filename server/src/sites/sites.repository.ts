@@ -1,15 +1,24 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/connection.js';
+import type { Tables } from '../database/tables.js';
 import type { Site, SiteInput } from './sites.schemas.js';
 
 const SITE_COLUMNS = ['id', 'name', 'timeZone'] as const;
 
-export function listCompanySites(database: Database, companyId: string): Promise<Site[]> {
+function selectCompanySites(
+  database: Database,
+  companyId: string,
+): SelectQueryBuilder<Tables, 'sites', Site> {
   return database
     .selectFrom('sites')
     .select(SITE_COLUMNS)
     .where('companyId', '=', companyId)
-    .where('deletedAt', 'is', null)
-    .orderBy('name')
+    .where('deletedAt', 'is', null);
+}
+
+export function listCompanySites(database: Database, companyId: string): Promise<Site[]> {
+  return selectCompanySites(database, companyId)
+    .orderBy(sql`lower(name)`)
     .execute();
 }
 
@@ -18,12 +27,8 @@ export function findSiteForUpdate(
   companyId: string,
   siteId: string,
 ): Promise<Site | undefined> {
-  return database
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
+  return selectCompanySites(database, companyId)
     .where('id', '=', siteId)
-    .where('companyId', '=', companyId)
-    .where('deletedAt', 'is', null)
     .forNoKeyUpdate()
     .executeTakeFirst();
 }
@@ -49,4 +54,9 @@ export async function markSiteDeleted(database: Database, siteId: string): Promi
     .where('siteId', '=', siteId)
     .where('unassignedAt', 'is', null)
     .execute();
+}
+
+/** Lists the company's sites, and delays their deletion until the transaction ends. */
+export function listSitesForShare(transaction: Database, companyId: string): Promise<Site[]> {
+  return selectCompanySites(transaction, companyId).forShare().execute();
 }

@@ -3,6 +3,7 @@ import { isUniqueViolation } from '../database/errors.js';
 import type { Dependencies } from '../dependencies.js';
 import type { Caller } from '../http/authenticate.js';
 import { NotFoundError, ValidationError } from '../http/errors.js';
+import { canAccessSite } from './siteAccess.js';
 import {
   findSiteForUpdate,
   insertSite,
@@ -28,8 +29,10 @@ async function lockSite(transaction: Database, caller: Caller, siteId: string): 
   return site;
 }
 
-export function listSites({ database }: Dependencies, caller: Caller): Promise<Site[]> {
-  return listCompanySites(database, caller.companyId);
+/** Lists the caller's sites. An admin has all of the company's. */
+export async function listSites({ database }: Dependencies, caller: Caller): Promise<Site[]> {
+  const sites = await listCompanySites(database, caller.companyId);
+  return sites.filter((site) => canAccessSite(caller, site.id));
 }
 
 export function createSite(

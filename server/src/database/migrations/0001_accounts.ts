@@ -64,5 +64,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       used_at timestamptz(3)
     );
     create index on password_tokens (user_id);
+
+    create table rate_limits (
+      key text primary key,
+      points integer not null default 0,
+      expire bigint
+    );
   `.execute(database);
 }

@@ -9,6 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       icon text not null,
       active boolean not null default true,
       version integer not null default 1,
+      revision integer not null default 1,
       created_at timestamptz(3) not null default now(),
       deleted_at timestamptz(3)
     );
