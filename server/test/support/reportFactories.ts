@@ -98,3 +98,23 @@ export async function createPhotoFixture() {
   const response = await putPhoto(operator, report, photoId, jpeg).expect(201);
   return { ...fixture, jpeg, photo: response.body };
 }
+
+/** Returns the ids on the first page of the list that `user` gets for `query`. */
+export async function listReportIds(user, query = {}) {
+  const response = await user.client.get('/reports').query(query).expect(200);
+  return response.body.items.map((item) => item.id);
+}
+
+export async function fetchReport(user, report) {
+  const response = await user.client.get(`/reports/${report.id}`).expect(200);
+  return response.body;
+}
+
+/** Starts `count` requests at once and returns their responses. */
+export function sendConcurrently(count, sendRequest) {
+  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+}
+
+export function listSortedStatuses(responses) {
+  return responses.map((response) => response.status).sort();
+}
