@@ -1,26 +1,30 @@
-import { once } from 'node:events';
+import type { RequestListener, Server } from 'node:http';
 import { createApp } from './app.js';
 import type { Dependencies } from './dependencies.js';
-import type { RequestListener } from 'node:http';
-import { createServer } from 'node:http';
+import { startHttpServer, stopHttpServer } from './http/httpServer.js';
+import { startWorker } from './jobs/worker.js';
 
 export interface RunningServer {
-  /** Resolves when the running requests have finished and the pool is closed. */
+  httpServer: Server;
+  /** Resolves when the running requests and jobs have finished and the pool is closed. */
   stop(): Promise<void>;
 }
 
+/** Serves `app` and runs the job worker. */
 export async function startServer(
   dependencies: Dependencies,
   app: RequestListener = createApp(dependencies),
 ): Promise<RunningServer> {
   const { config, logger, pool } = dependencies;
-  const httpServer = createServer(app).listen(config.PORT, config.HOST);
-  await once(httpServer, 'listening');
-  logger.info({ host: config.HOST, port: config.PORT }, 'server listening');
+  const httpServer = await startHttpServer(app, config.HOST, config.PORT);
+  const worker = await startWorker(dependencies);
+  logger.info(httpServer.address(), 'server listening');
 
   return {
+    httpServer,
     async stop() {
-      await once(httpServer.close(), 'close');
+      logger.info('server stopping');
+      await Promise.all([stopHttpServer(httpServer), worker.stop()]);
       await pool.end();
     },
   };

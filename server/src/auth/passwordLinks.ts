@@ -2,6 +2,7 @@ import type { Config } from '../config.js';
 import type { Database } from '../database/connection.js';
 import { ValidationError } from '../http/errors.js';
 import { computeExpiry, DAY_MS, HOUR_MS } from '../time.js';
+import type { AdminUser } from '../users/users.schemas.js';
 import type { PasswordTokenPurpose } from './passwords.schemas.js';
 import {
   findPasswordToken,
@@ -20,6 +21,11 @@ export class PasswordTokenError extends ValidationError {
     const message = reason === 'used' ? 'Already used' : 'Unknown or expired';
     super([{ path: 'token', code: `token_${reason}`, message }]);
   }
+}
+
+/** A reset for a user who has no password yet repeats the invitation. */
+export function getTokenPurpose(user: AdminUser): PasswordTokenPurpose {
+  return user.invitation === 'accepted' ? 'reset' : 'invitation';
 }
 
 export async function createSetPasswordUrl(

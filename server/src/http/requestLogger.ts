@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import type { Logger } from 'pino';
+import type { Logger, SerializedError } from 'pino';
 import { pinoHttp, type HttpLogger } from 'pino-http';
 
 export function createRequestLogger(logger: Logger): HttpLogger {
@@ -15,6 +15,8 @@ export function createRequestLogger(logger: Logger): HttpLogger {
     serializers: {
       req: ({ id, method, url }: IncomingMessage) => ({ id, method, path: url?.split('?')[0] }),
       res: ({ statusCode }: ServerResponse) => ({ statusCode }),
+      // The `detail` of a PostgreSQL error quotes the rejected row.
+      err: ({ type, message, code, stack }: SerializedError) => ({ type, message, code, stack }),
     },
   });
 }

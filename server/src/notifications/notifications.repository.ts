@@ -46,3 +46,16 @@ export async function saveSubscriptions(
     .where('moduleId', 'in', moduleIds)
     .execute();
 }
+
+export async function isSubscribed(
+  database: Database,
+  userId: string,
+  { siteId, moduleId }: Subscription,
+): Promise<boolean> {
+  const subscription = await database
+    .selectFrom('subscriptions')
+    .select('userId')
+    .where((builder) => builder.and({ userId, siteId, moduleId }))
+    .executeTakeFirst();
+  return subscription !== undefined;
+}

@@ -60,3 +60,12 @@ export async function markSiteDeleted(database: Database, siteId: string): Promi
 export function listSitesForShare(transaction: Database, companyId: string): Promise<Site[]> {
   return selectCompanySites(transaction, companyId).forShare().execute();
 }
+
+export async function getSiteTimeZone(database: Database, siteId: string): Promise<string> {
+  const site = await database
+    .selectFrom('sites')
+    .select('timeZone')
+    .where('id', '=', siteId)
+    .executeTakeFirstOrThrow();
+  return site.timeZone;
+}

@@ -51,11 +51,15 @@ export async function findCredentialsByEmail(
   return { user, passwordHash };
 }
 
-export function findUserById(database: Database, userId: string): Promise<AdminUser | undefined> {
+export function findUser(
+  database: Database,
+  column: 'id' | 'email',
+  value: string,
+): Promise<AdminUser | undefined> {
   return database
     .selectFrom('users')
     .select(ADMIN_USER_COLUMNS)
-    .where('id', '=', userId)
+    .where(column, '=', value)
     .executeTakeFirst();
 }
 

@@ -1,5 +1,5 @@
 import { clearGracePeriods, deleteUserSessions } from '../auth/auth.repository.js';
-import { createSetPasswordUrl } from '../auth/passwordLinks.js';
+import { createSetPasswordUrl, getTokenPurpose } from '../auth/passwordLinks.js';
 import { deletePasswordTokens } from '../auth/passwordTokens.repository.js';
 import type { Database } from '../database/connection.js';
 import type { Dependencies } from '../dependencies.js';
@@ -9,7 +9,7 @@ import { enqueuePasswordEmail } from '../jobs/passwordEmailJobs.js';
 import { listSitesForShare } from '../sites/sites.repository.js';
 import { lockCompany } from './companies.repository.js';
 import {
-  findUserById,
+  findUser,
   hasActiveAdmin,
   listCompanyUsers,
   replaceSiteAssignments,
@@ -22,7 +22,7 @@ export async function getCompanyUser(
   companyId: string,
   userId: string,
 ): Promise<AdminUser> {
-  const user = await findUserById(database, userId);
+  const user = await findUser(database, 'id', userId);
   if (user?.companyId !== companyId) {
     throw new NotFoundError('user', userId);
   }
@@ -83,7 +83,7 @@ export function createPasswordReset(
       const message = 'A deactivated user cannot set a password';
       throw new ValidationError([{ path: 'id', code: 'user_deactivated', message }]);
     }
-    const purpose = user.invitation === 'accepted' ? 'reset' : 'invitation';
+    const purpose = getTokenPurpose(user);
     await enqueuePasswordEmail(transaction, user.email, purpose);
     return { setPasswordUrl: await createSetPasswordUrl(transaction, config, userId, purpose) };
   });
