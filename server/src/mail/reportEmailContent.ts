@@ -12,7 +12,7 @@ const STATUS_TONES: Record<ReportStatus, Tone> = {
   closed: 'gray',
 };
 
-const SETTINGS_HINT = 'You can turn these emails off in the app, under Emails.';
+const SETTINGS_HINT = 'You can turn these emails off in the app.';
 
 export interface ReportContext {
   recipient: User;

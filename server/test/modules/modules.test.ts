@@ -86,7 +86,7 @@ describe('GET /admin/modules', () => {
   it('caps reportCount at 1000', async () => {
     const { admin, report } = await createReportFixture();
     const copiedColumns = sql`company_id, module_id, module_version, site_id, author_id,
-      field_values, search_text, created_at, reported_at`;
+      field_values, search_text, photo_ids, created_at, reported_at`;
     await sql`
       insert into reports (id, report_number, ${copiedColumns})
       select gen_random_uuid(), generate_series(2, 1001), ${copiedColumns}
