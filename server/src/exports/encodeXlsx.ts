@@ -23,19 +23,22 @@ const STYLES: Record<Column['type'], Partial<ExcelJS.Style>> = {
 /** Characters that XML cannot hold, and an underscore that would start an `_xHHHH_` escape. */
 const ESCAPED_CHARACTERS = /[^\t\n\x20-\uFFFD]|_(?=x[\da-f]{4}_)/gi;
 
-function escapeText(text: string): string {
-  return text.replace(
+function convertText(text: string): ExcelJS.CellValue {
+  const escapedText = text.replace(
     ESCAPED_CHARACTERS,
     (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
+  // LibreOffice decodes escapes in an inline string, which ExcelJS writes only for rich text.
+  return escapedText === text ? text : { richText: [{ text: escapedText }] };
 }
 
 function convertCell(cell: Cell | undefined, { type }: Column): ExcelJS.CellValue {
   if (typeof cell !== 'string') {
-    return cell;
+    // ExcelJS writes a styled cell for null, and nothing for undefined.
+    return cell ?? undefined;
   }
   if (type === 'text' || cell < MIN_DATE) {
-    return escapeText(cell);
+    return convertText(cell);
   }
   // A sheet has no time zone: it shows the UTC fields of the Date.
   return new Date(type === 'date' ? cell : `${cell.replace(' ', 'T')}Z`);
@@ -44,12 +47,12 @@ function convertCell(cell: Cell | undefined, { type }: Column): ExcelJS.CellValu
 function addSheet(workbook: ExcelJS.Workbook, columns: Column[]): ExcelJS.Worksheet {
   const sheet = workbook.addWorksheet('Reports', { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = columns.map(({ header, type }) => ({
-    header: escapeText(header),
     width: Math.min(Math.max(header.length + 4, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH),
     style: STYLES[type],
   }));
   sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
-  sheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
+  const headerRow = sheet.addRow(columns.map((column) => convertText(column.header)));
+  headerRow.font = { name: 'Calibri', size: 11, bold: true };
   return sheet;
 }
 

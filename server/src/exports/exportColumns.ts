@@ -29,11 +29,10 @@ function defineTextColumn(header: string, getCell: Column['getCell']): Column {
 
 function buildReportColumns(timeZone: string): Column[] {
   const formatter = createLocalTimeFormatter(timeZone);
-  const timeZoneName = formatter.resolvedOptions().timeZone;
   return [
     { header: 'Report', type: 'number', getCell: (report) => report.reportNumber },
     {
-      header: `Reported (${timeZoneName})`,
+      header: `Reported (${timeZone})`,
       type: 'dateTime',
       getCell: (report) => formatter.format(report.reportedAt),
     },
@@ -42,7 +41,7 @@ function buildReportColumns(timeZone: string): Column[] {
     defineTextColumn('Reported by', (report) => report.authorName),
     defineTextColumn('Status', (report) => STATUS_LABELS[report.status]),
     {
-      header: `Resolved (${timeZoneName})`,
+      header: `Resolved (${timeZone})`,
       type: 'dateTime',
       getCell: (report) => report.resolvedAt && formatter.format(report.resolvedAt),
     },

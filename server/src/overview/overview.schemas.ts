@@ -7,6 +7,11 @@ import { DAY_MS } from '../time.js';
 const MAX_PERIOD_DAYS = 367;
 const MIN_PERIOD_YEAR = 2000;
 
+/** Without this condition, zod passes an invalid `from` or `to` to the refinements as a string. */
+function hasNoIssues({ issues }: z.core.ParsePayload): boolean {
+  return issues.length === 0;
+}
+
 export const statusCountsQuerySchema = z.object({ site: idSchema.optional() });
 export type StatusCountsQuery = z.infer<typeof statusCountsQuerySchema>;
 
@@ -19,12 +24,14 @@ export const overviewQuerySchema = statusCountsQuerySchema
     timeZone: timeZoneSchema.default('UTC'),
   })
   .refine(({ from }) => from.getUTCFullYear() >= MIN_PERIOD_YEAR, {
+    when: hasNoIssues,
     path: ['from'],
     message: `Must not be earlier than the year ${MIN_PERIOD_YEAR}`,
   })
   .refine(
     ({ from, to }) => to > from && to.getTime() - from.getTime() <= MAX_PERIOD_DAYS * DAY_MS,
     {
+      when: hasNoIssues,
       path: ['to'],
       message: `Must be later than from, by at most ${MAX_PERIOD_DAYS} days`,
     },

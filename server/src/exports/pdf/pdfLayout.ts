@@ -19,6 +19,7 @@ export const CONTENT_WIDTH = A4_WIDTH - 2 * MARGIN;
 const HEADING_HEIGHT = 44;
 const LABEL_WIDTH = 170;
 const ROW_PADDING = 6;
+const MAX_UNSPLIT_HEIGHT = 240;
 
 const TEXT_STYLES = {
   title: { weight: '700Bold', size: 22, color: COLORS.text },
@@ -88,18 +89,22 @@ function drawRow(pdf: Pdf, row: Row): void {
   setTextStyle(pdf, 'label').text(row.label, MARGIN, top, LABEL_OPTIONS);
   const { page: labelPage, y: labelBottom } = pdf;
   const text = replaceControlCharacters(row.text);
-  setTextStyle(pdf, 'body').text(text, MARGIN + LABEL_WIDTH, top, VALUE_OPTIONS);
+  // Inter's contextual alternates would print the lot number 12x34 with a multiplication sign.
+  const options = { ...VALUE_OPTIONS, features: { calt: false } };
+  setTextStyle(pdf, 'body').text(text, MARGIN + LABEL_WIDTH, top, options);
   // A value with many line breaks continues on later pages.
   pdf.y = (pdf.page === labelPage ? Math.max(labelBottom, pdf.y) : pdf.y) + ROW_PADDING;
   drawRule(pdf, COLORS.border, 0.5);
 }
 
-/** Draws nothing when `rows` is empty. */
+/** Only a section taller than `MAX_UNSPLIT_HEIGHT` is split across pages. */
 export function drawSection(pdf: Pdf, heading: string, rows: Row[]): void {
-  for (const [index, row] of rows.entries()) {
-    if (index === 0) {
-      drawHeading(pdf, heading, measureRow(pdf, row));
-    }
+  if (rows.length === 0) {
+    return;
+  }
+  const height = rows.reduce((sum, row) => sum + measureRow(pdf, row), 0);
+  drawHeading(pdf, heading, Math.min(height, MAX_UNSPLIT_HEIGHT));
+  for (const row of rows) {
     drawRow(pdf, row);
   }
 }

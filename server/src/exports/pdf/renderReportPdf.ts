@@ -95,7 +95,7 @@ export function renderReportPdf(input: ReportPdfInput): Pdf {
   drawSection(pdf, 'History', listHistoryRows(report, formatter));
   drawFooters(
     pdf,
-    `${title} · Created with Floortag on ${formatter.format()} · Times in ${formatter.resolvedOptions().timeZone}`,
+    `${title} · Created with Floortag on ${formatter.format()} · Times in ${timeZone}`,
   );
   pdf.end();
   return pdf;
