@@ -26,10 +26,12 @@ export async function parseJpegSize(content: Buffer): Promise<{ width: number; h
   return { width, height };
 }
 
+/** Returns `jpeg` itself if none of its pixel data can be decoded. */
 export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
   // An upload is checked by its header only, so damaged pixel data must still give a thumbnail.
   return sharp(jpeg, { autoOrient: true, failOn: 'none' })
     .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: THUMBNAIL_QUALITY })
-    .toBuffer();
+    .toBuffer()
+    .catch(() => jpeg);
 }

@@ -1,7 +1,7 @@
-import { promisify } from 'node:util';
 import express, { type Request, type Response } from 'express';
 import { ALL_ROLES } from '../http/authenticate.js';
 import { defineRoute } from '../http/defineRoute.js';
+import { createBodyReader } from '../http/readBody.js';
 import { OUTBOX_ACCESS } from '../reports/outboxAccess.js';
 import { throwInvalidJpeg } from './jpeg.js';
 import { photoParamsSchema, photoQuerySchema, photoSchema } from './photos.schemas.js';
@@ -12,13 +12,14 @@ const MAX_PHOTO_BYTES = 1024 * 1024;
 /** The content of a photo id never changes. */
 const PHOTO_CACHE_CONTROL = 'private, max-age=31536000, immutable';
 
-const readRawBody = promisify(
+const readRawBody = createBodyReader(
   express.raw({ type: JPEG_MEDIA_TYPE, limit: MAX_PHOTO_BYTES, inflate: false }),
+  MAX_PHOTO_BYTES,
 );
 
 async function readJpegBody(request: Request, response: Response): Promise<Buffer> {
-  await readRawBody(request, response);
-  return Buffer.isBuffer(request.body) ? request.body : throwInvalidJpeg();
+  const body = await readRawBody(request, response);
+  return Buffer.isBuffer(body) ? body : throwInvalidJpeg();
 }
 
 export const photoRoutes = [
