@@ -1,0 +1,32 @@
+/** U+0000 and unpaired surrogates, which PostgreSQL cannot store. */
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+
+export function normalizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+/** Counts Unicode code points, as the server does. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Returns the inline message when the normalized `text` exceeds `maxLength`. */
+export function findLengthError(text: string, maxLength: number): string | undefined {
+  const length = countCharacters(normalizeText(text));
+  return length > maxLength ? `At most ${maxLength} characters, this has ${length}` : undefined;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function findEmailError(email: string): string | undefined {
+  return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim())
+    ? undefined
+    : 'Enter an email address, like name@company.com';
+}
