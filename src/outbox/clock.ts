@@ -1,0 +1,17 @@
+export interface Clock {
+  getTimeMs(): number;
+  /** Returns the function that cancels the timer. */
+  startTimer(callback: () => void, delayMs: number): () => void;
+}
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+export function getTimestamp(clock: Clock): string {
+  return new Date(clock.getTimeMs()).toISOString();
+}
