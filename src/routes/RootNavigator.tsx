@@ -1,0 +1,43 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useAppSelector } from '../redux/hooks';
+import { BootstrapContext, UserSessionContext, useRuntime } from '../services/contexts';
+import { useTheme } from '../theme/useTheme';
+import { navigationRef } from './navigationRef';
+import { SignedInStack, SignedOutStack } from './stacks';
+import { useReportLinks } from './useReportLinks';
+
+export function RootNavigator(): ReactNode {
+  const { sessionManager } = useRuntime();
+  const { isDark, colors } = useTheme();
+  const bootstrap = useAppSelector((state) => state.cache.bootstrap);
+  const openWaitingReport = useReportLinks();
+
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {bootstrap ? (
+        <UserSessionContext value={sessionManager.currentSession}>
+          <BootstrapContext value={bootstrap}>
+            <NavigationContainer ref={navigationRef} theme={theme} onReady={openWaitingReport}>
+              <BottomSheetModalProvider>
+                <SignedInStack />
+              </BottomSheetModalProvider>
+            </NavigationContainer>
+          </BootstrapContext>
+        </UserSessionContext>
+      ) : (
+        <NavigationContainer theme={theme}>
+          <SignedOutStack />
+        </NavigationContainer>
+      )}
+    </>
+  );
+}
