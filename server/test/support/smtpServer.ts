@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Readable } from 'node:stream';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -14,15 +15,18 @@ export class TestSmtpServer {
     return `smtp://127.0.0.1:${this.#port}`;
   }
 
+  async #receiveMessage(stream: Readable): Promise<void> {
+    this.messages.push(await simpleParser(stream));
+    await this.beforeAcknowledge();
+  }
+
   async start(): Promise<this> {
     this.#server = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
-      onData: async (stream, _session, callback) => {
-        this.messages.push(await simpleParser(stream));
-        await this.beforeAcknowledge();
-        callback();
+      onData: (stream, _session, callback) => {
+        this.#receiveMessage(stream).then(() => callback(), callback);
       },
     });
     this.#server.on('error', (error: NodeJS.ErrnoException) => {
