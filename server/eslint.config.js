@@ -6,7 +6,13 @@ export default defineConfig(
   { ignores: ['dist', '.data'] },
   js.configs.recommended,
   typescript.configs.strict,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
   {
     files: ['{src,dev,bench}/**/*.ts'],
     languageOptions: { parserOptions: { projectService: true } },

@@ -5,10 +5,10 @@ import { getPreferences } from '../notifications/notifications.service.js';
 import { getStatusTransitions } from '../reports/statusTransitions.js';
 import { listSites } from '../sites/sites.service.js';
 import { getCompany } from '../users/companies.repository.js';
-import { userSchema } from '../users/users.schemas.js';
 import type { Bootstrap } from './bootstrap.schemas.js';
 
 export async function getBootstrap(dependencies: Dependencies, caller: Caller): Promise<Bootstrap> {
+  const { sessionId, ...user } = caller;
   const [company, sites, modules, preferences] = await Promise.all([
     getCompany(dependencies.database, caller.companyId),
     listSites(dependencies, caller),
@@ -16,8 +16,7 @@ export async function getBootstrap(dependencies: Dependencies, caller: Caller): 
     getPreferences(dependencies, caller),
   ]);
   return {
-    // Parsing drops the caller's properties that are not part of `User`.
-    user: userSchema.parse(caller),
+    user,
     company,
     sites,
     modules,
