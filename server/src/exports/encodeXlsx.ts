@@ -32,16 +32,27 @@ function convertText(text: string): ExcelJS.CellValue {
   return escapedText === text ? text : { richText: [{ text: escapedText }] };
 }
 
-function convertCell(cell: Cell | undefined, { type }: Column): ExcelJS.CellValue {
-  if (typeof cell !== 'string') {
-    // ExcelJS writes a styled cell for null, and nothing for undefined.
-    return cell ?? undefined;
+function convertCell(cell: NonNullable<Cell>, { type }: Column): ExcelJS.CellValue {
+  if (typeof cell === 'number') {
+    return cell;
   }
   if (type === 'text' || cell < MIN_DATE) {
     return convertText(cell);
   }
   // A sheet has no time zone: it shows the UTC fields of the Date.
   return new Date(type === 'date' ? cell : `${cell.replace(' ', 'T')}Z`);
+}
+
+function setCells(row: ExcelJS.Row, columns: Column[], startIndex: number, cells: Cell[]): void {
+  cells.forEach((cell, offset) => {
+    const column = columns[startIndex + offset];
+    if (column && cell !== null) {
+      const sheetCell = row.getCell(startIndex + offset + 1);
+      sheetCell.value = convertCell(cell, column);
+      // ExcelJS caches styles by identity, and would serialize each cell's inherited copy.
+      sheetCell.style = STYLES[column.type];
+    }
+  });
 }
 
 function addSheet(workbook: ExcelJS.Workbook, columns: Column[]): ExcelJS.Worksheet {
@@ -75,7 +86,10 @@ export async function* encodeXlsx({ columns, rowBatches }: ExportTable): AsyncGe
 
   for await (const rows of rowBatches) {
     for (const row of rows) {
-      sheet.addRow(columns.map((column, index) => convertCell(row[index], column))).commit();
+      const sheetRow = sheet.addRow([]);
+      setCells(sheetRow, columns, 0, row.reportCells);
+      setCells(sheetRow, columns, row.firstFieldIndex, row.fieldCells);
+      sheetRow.commit();
     }
     yield Buffer.concat(chunks.splice(0));
   }

@@ -27,7 +27,7 @@ function defineTextColumn(header: string, getCell: Column['getCell']): Column {
   return { header, type: 'text', getCell };
 }
 
-function buildReportColumns(timeZone: string): Column[] {
+export function buildReportColumns(timeZone: string): Column[] {
   const formatter = createLocalTimeFormatter(timeZone);
   return [
     { header: 'Report', type: 'number', getCell: (report) => report.reportNumber },
@@ -74,16 +74,10 @@ function mergeVersions([currentFields = [], ...earlierVersions]: Field[][]): Fie
   return [...fieldsById.values()];
 }
 
-function buildFieldColumns(module: ExportModule): Column[] {
+export function buildFieldColumns(module: ExportModule): Column[] {
   return mergeVersions(module.versions).map(({ id, label, kind }) => ({
     header: `${module.name}: ${label}`,
     type: kind === 'number' || kind === 'date' ? kind : 'text',
-    // Field ids come from the client, so two modules may use the same one.
-    getCell: (report) =>
-      report.moduleId === module.id ? convertToCell(report.fieldValues[id]) : null,
+    getCell: (report) => convertToCell(report.fieldValues[id]),
   }));
-}
-
-export function buildColumns(modules: ExportModule[], timeZone: string): Column[] {
-  return [...buildReportColumns(timeZone), ...modules.flatMap(buildFieldColumns)];
 }

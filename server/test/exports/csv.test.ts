@@ -69,6 +69,30 @@ describe('GET /exports/reports?format=csv', () => {
     expect(await downloadCsv(fixture.reviewer)).toContain(",'=1+1: Note\r\n");
   });
 
+  it('leaves the columns of other modules empty', async () => {
+    const fixture = await createModuleFixture();
+    const field = createTestField();
+    for (const name of ['First', 'Second', 'Third']) {
+      const module = await createTestModule(fixture.company, { name, fields: [field] });
+      const values = { [field.id]: name };
+      await createTestReport(fixture.operator, { ...fixture, module }, { values });
+    }
+
+    const csv = await downloadCsv(fixture.reviewer);
+
+    const records = csv
+      .trim()
+      .split('\r\n')
+      .map((record) => record.split(','));
+    const firstFieldIndex = records[0].indexOf('First: Note');
+    expect(records.map((cells) => cells.slice(firstFieldIndex))).toEqual([
+      ['First: Note', 'Second: Note', 'Third: Note'],
+      ['', '', 'Third'],
+      ['', 'Second', ''],
+      ['First', '', ''],
+    ]);
+  });
+
   it('leaves a negative number unchanged', async () => {
     expect(await exportValue('number', -5.5)).toContain(',-5.5\r\n');
   });
