@@ -1,5 +1,6 @@
 function defineProject(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
