@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { timeZoneSchema } from '../src/http/schemas.js';
 import { createCompanyFixture, TEST_PASSWORD } from './support/factories.js';
 import { createClient } from './support/testServer.js';
 
@@ -59,5 +60,25 @@ describe('DELETE /admin/sites/{id}', () => {
       .post('/auth/login')
       .send({ email: operator.email, password: TEST_PASSWORD });
     expect(response.body.user.siteIds).toEqual([]);
+  });
+});
+
+describe('GET /admin/time-zones', () => {
+  it('lists the regional time zones and UTC', async () => {
+    const { admin } = await createCompanyFixture();
+
+    const response = await admin.client.get('/admin/time-zones');
+
+    expect(response.body).toEqual(
+      expect.arrayContaining(['America/New_York', 'Europe/Paris', 'UTC']),
+    );
+  });
+
+  it('lists only names that a site accepts', async () => {
+    const { admin } = await createCompanyFixture();
+
+    const response = await admin.client.get('/admin/time-zones');
+
+    expect(response.body.filter((name) => !timeZoneSchema.safeParse(name).success)).toEqual([]);
   });
 });

@@ -10,6 +10,7 @@ export const addTagTypes = [
   'exports',
   'modules',
   'sites',
+  'timeZones',
   'users',
   'pages',
 ] as const;
@@ -273,6 +274,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['sites'],
       }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+        query: () => ({ url: `/admin/time-zones` }),
+        providesTags: ['timeZones'],
+      }),
       inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
         query: (queryArg) => ({
           url: `/users/invite`,
@@ -504,6 +509,8 @@ export type DeleteSiteApiResponse = unknown;
 export type DeleteSiteApiArg = {
   id: string;
 };
+export type ListTimeZonesApiResponse = /** status 200 IANA names in alphabetical order */ string[];
+export type ListTimeZonesApiArg = void;
 export type InviteUserApiResponse =
   /** status 201 The user and a link that is valid for 7 days */ Invitation;
 export type InviteUserApiArg = {
@@ -958,6 +965,7 @@ export const {
   useCreateSiteMutation,
   useUpdateSiteMutation,
   useDeleteSiteMutation,
+  useListTimeZonesQuery,
   useInviteUserMutation,
   useListUsersQuery,
   useUpdateUserMutation,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../http/defineRoute.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { siteChangesSchema, siteInputSchema, siteSchema } from './sites.schemas.js';
-import { createSite, deleteSite, listSites, updateSite } from './sites.service.js';
+import { createSite, deleteSite, listSites, listTimeZones, updateSite } from './sites.service.js';
 
 export const siteRoutes = [
   defineRoute({
@@ -59,6 +59,19 @@ export const siteRoutes = [
     async handle({ dependencies, caller, params }, response) {
       await deleteSite(dependencies, caller, params.id);
       response.status(204).end();
+    },
+  }),
+  defineRoute({
+    operationId: 'listTimeZones',
+    summary: 'List the time zones to offer for a site',
+    tag: 'timeZones',
+    method: 'get',
+    path: '/admin/time-zones',
+    access: { roles: ['admin'] },
+    statuses: { 200: 'IANA names in alphabetical order' },
+    result: z.array(z.string()),
+    handle(_context, response) {
+      response.json(listTimeZones());
     },
   }),
 ];

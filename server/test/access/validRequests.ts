@@ -107,6 +107,7 @@ function buildAdminRequests({ operator, site, unusedModule }) {
     createSite: { body: { name: 'South plant', timeZone } },
     updateSite: { params: { id: site.id }, body: { name: 'North hub', timeZone } },
     deleteSite: { params: { id: site.id } },
+    listTimeZones: {},
     inviteUser: { body: { ...profile, email: `${randomUUID()}@example.com` } },
     listUsers: {},
     updateUser: { params: { id: operator.id }, body: { ...profile, active: true } },
