@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enablePreparedStatements } from './preparedStatements.js';
 import type { Tables } from './tables.js';
 
 const MAX_POOL_CONNECTIONS = 10;
@@ -26,7 +27,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     // Keys inside jsonb values are data, so the plugin must not rename them.
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });

@@ -41,7 +41,10 @@ interface RouteInput<Params, Query, Body> {
   body: Body;
 }
 
-type RouteHandler<Input, Result> = (input: Input, response: Response<Result>) => Promise<void>;
+type RouteHandler<Input, Result> = (
+  input: Input,
+  response: Response<Result>,
+) => Promise<void> | void;
 
 export interface Route {
   contract: RouteContract;

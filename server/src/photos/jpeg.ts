@@ -6,6 +6,9 @@ const THUMBNAIL_EDGE_PX = 400;
 const THUMBNAIL_QUALITY = 70;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
+// No image is processed twice, so the cache of libvips would only keep past uploads in memory.
+sharp.cache(false);
+
 export function throwInvalidJpeg(): never {
   const message = 'Expected a JPEG image with Content-Type image/jpeg';
   throw new ValidationError([{ path: 'body', code: 'invalid_format', message }]);

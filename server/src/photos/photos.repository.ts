@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { PREPARED } from '../database/preparedStatements.js';
 import { buildScopeCondition } from '../reports/reportScope.js';
 import type { User } from '../users/users.schemas.js';
 import type { Photo, PhotoKey } from './photos.schemas.js';
@@ -21,7 +22,7 @@ export async function findUploadContext(
   database: Database,
   { reportId, id }: PhotoKey,
 ): Promise<UploadContext | undefined> {
-  const { rows } = await sql<UploadContext>`
+  const { rows } = await sql<UploadContext>`${PREPARED}
     select
       author_id,
       ${id} = any(photo_ids) as is_listed,
@@ -36,7 +37,7 @@ export async function findUploadContext(
 
 /** Returns false if the photo is already stored or its report no longer exists. */
 export async function insertPhoto(database: Database, photo: StoredPhoto): Promise<boolean> {
-  const { rows } = await sql`
+  const { rows } = await sql`${PREPARED}
     insert into photos (report_id, id, width, height, bytes)
     select id, ${photo.id}, ${photo.width}, ${photo.height}, ${photo.bytes}
     from reports where id = ${photo.reportId} for key share
@@ -52,7 +53,7 @@ export async function isPhotoReadable(
   user: User,
   { reportId, id }: PhotoKey,
 ): Promise<boolean> {
-  const { rows } = await sql`
+  const { rows } = await sql`${PREPARED}
     select photos.id
     from reports join photos on photos.report_id = reports.id and photos.id = any(reports.photo_ids)
     where reports.id = ${reportId} and photos.id = ${id} and ${buildScopeCondition(user)}

@@ -1,17 +1,21 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.js';
-import type { Field } from '../modules/fields.schemas.js';
+import { PREPARED } from '../database/preparedStatements.js';
 import { ENQUEUE_NEW_REPORT_EMAILS } from '../notifications/notificationJobs.js';
 import type { User } from '../users/users.schemas.js';
 import type { ContentColumns } from './reportContent.js';
+import { FIELD_COLUMNS } from './reportDetail.repository.js';
 import type { CreateReportRequest } from './reportRequests.schemas.js';
+import type { Report } from './reports.schemas.js';
 import type { ReportTimes } from './reportTimes.js';
 
-export interface CreationContext {
-  fields: Field[];
+export interface CreationContext extends Pick<
+  Report,
+  'fields' | 'removedFieldIds' | 'moduleName' | 'moduleIcon'
+> {
   versionCreatedAt: Date;
-  /** Whether the author has or once had the site. An admin has every site of the company. */
-  isSiteAllowed: boolean;
+  /** Null unless the author has or once had the site. An admin has every site of the company. */
+  siteName: string | null;
   /** Whether a report with this id is stored, or was stored and then deleted. */
   isIdUsed: boolean;
 }
@@ -25,6 +29,11 @@ export interface NewReport extends ContentColumns, ReportTimes {
   authorId: string;
 }
 
+type InsertedColumns = Pick<
+  Report,
+  'reportNumber' | 'status' | 'revision' | 'labelValues' | 'values'
+>;
+
 /**
  * Returns undefined when the author's company has no such module version. Deactivated and deleted
  * modules and sites count, because the report may have been captured offline before that change.
@@ -35,16 +44,19 @@ export async function findCreationContext(
   reportId: string,
   { moduleId, moduleVersion, siteId }: CreateReportRequest,
 ): Promise<CreationContext | undefined> {
-  const { rows } = await sql<CreationContext>`
+  const { rows } = await sql<CreationContext>`${PREPARED}
     select
-      module_versions.fields,
+      modules.name as module_name,
+      modules.icon as module_icon,
+      ${FIELD_COLUMNS},
       module_versions.created_at as version_created_at,
-      exists (
-        select from site_assignments where user_id = ${author.id} and site_id = ${siteId}
-        union all
-        select from sites
-        where ${author.role === 'admin'} and id = ${siteId} and company_id = modules.company_id
-      ) as is_site_allowed,
+      (
+        select name from sites
+        where id = ${siteId} and company_id = modules.company_id and (
+          ${author.role === 'admin'}
+          or id in (select site_id from site_assignments where user_id = ${author.id})
+        )
+      ) as site_name,
       exists (
         select from reports where id = ${reportId}
         union all
@@ -59,11 +71,14 @@ export async function findCreationContext(
 }
 
 /**
- * Stores the report with its number and its mail jobs, and returns false if the id is taken. It is
- * one statement, so that the company's counter is never locked across a network round trip.
+ * Stores the report with its number and its mail jobs, or returns undefined if the id is taken. It
+ * is one statement, so that the company's counter is never locked across a network round trip.
  */
-export async function insertReport(database: Database, report: NewReport): Promise<boolean> {
-  const { rows } = await sql`
+export async function insertReport(
+  database: Database,
+  report: NewReport,
+): Promise<InsertedColumns | undefined> {
+  const { rows } = await sql<InsertedColumns>`${PREPARED}
     with claim as (
       insert into report_claims (report_id, author_id) values (${report.id}, ${report.authorId})
       on conflict do nothing
@@ -92,7 +107,9 @@ export async function insertReport(database: Database, report: NewReport): Promi
       ${report.receivedAt}, ${report.receivedAt}
     from claim, counter
     on conflict (id) do nothing
-    returning (${ENQUEUE_NEW_REPORT_EMAILS})
+    returning
+      report_number, status, revision, label_values, field_values as "values",
+      (${ENQUEUE_NEW_REPORT_EMAILS}) as job_count
   `.execute(database);
-  return rows.length > 0;
+  return rows[0];
 }

@@ -10,33 +10,59 @@ import type { CreateReportRequest } from './reportRequests.schemas.js';
 import type { Report } from './reports.schemas.js';
 import { computeReportTimes } from './reportTimes.js';
 
-async function storeReportIfNew(
+/** Returns undefined if the id is already used. */
+async function storeNewReport(
   database: Database,
   author: User,
   reportId: string,
   request: CreateReportRequest,
-): Promise<boolean> {
+): Promise<Report | undefined> {
   const { moduleId, moduleVersion, siteId } = request;
   const context = await findCreationContext(database, author, reportId, request);
   if (!context) {
     throw new NotFoundError(`moduleVersion ${moduleVersion} of module`, moduleId);
   }
-  if (context.isIdUsed) {
-    return false;
+  const { fields, moduleName, moduleIcon, siteName, versionCreatedAt, isIdUsed } = context;
+  if (isIdUsed) {
+    return undefined;
   }
-  if (!context.isSiteAllowed) {
+  if (siteName === null) {
     throw new NotFoundError('site', siteId);
   }
-  return insertReport(database, {
-    id: reportId,
-    companyId: author.companyId,
-    authorId: author.id,
-    moduleId,
-    moduleVersion,
-    siteId,
-    ...buildContentColumns(context.fields, request),
-    ...computeReportTimes(request, context.versionCreatedAt),
-  });
+
+  const { companyId, id: authorId, displayName: authorName } = author;
+  const keys = { id: reportId, companyId, authorId, moduleId, moduleVersion, siteId };
+  const content = buildContentColumns(fields, request);
+  const times = computeReportTimes(request, versionCreatedAt);
+  const row = await insertReport(database, { ...keys, ...content, ...times });
+  if (!row) {
+    return undefined;
+  }
+  // A new report has no history, so the most frequent write responds without another query.
+  return {
+    ...keys,
+    ...times,
+    updatedAt: times.receivedAt,
+    reportNumber: row.reportNumber,
+    status: row.status,
+    revision: row.revision,
+    moduleName,
+    moduleIcon,
+    siteName,
+    authorName,
+    fields,
+    removedFieldIds: context.removedFieldIds,
+    reference: content.reference,
+    firstChoice: content.firstChoice,
+    searchText: content.searchText,
+    labelValues: row.labelValues,
+    values: row.values,
+    thumbnailPhotoId: null,
+    photos: [],
+    comments: [],
+    statusChanges: [],
+    edits: [],
+  };
 }
 
 export async function createReport(
@@ -45,8 +71,11 @@ export async function createReport(
   reportId: string,
   request: CreateReportRequest,
 ): Promise<{ report: Report; isCreated: boolean }> {
-  const isCreated = await storeReportIfNew(database, caller, reportId, request);
+  const newReport = await storeNewReport(database, caller, reportId, request);
+  if (newReport) {
+    return { report: newReport, isCreated: true };
+  }
   const storedReport = await findReportById(database, reportId);
   const report = await requireAuthorship(database, caller, reportId, storedReport);
-  return { report, isCreated };
+  return { report, isCreated: false };
 }

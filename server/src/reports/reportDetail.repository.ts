@@ -1,5 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { PREPARED } from '../database/preparedStatements.js';
 import { addRemoteUrl, type StoredPhoto } from '../photos/photos.repository.js';
 import type { User } from '../users/users.schemas.js';
 import { SUMMARY_COLUMNS, SUMMARY_JOINS } from './reportList.repository.js';
@@ -14,14 +15,20 @@ interface ReportRow extends Omit<Report, 'photos' | 'comments' | 'statusChanges'
   edits: (Omit<ReportEdit, 'at'> & { at: string })[];
 }
 
+/** `fields` and `removedFieldIds`, for a query on `modules` and one of its `module_versions`. */
+export const FIELD_COLUMNS = sql`
+  module_versions.fields,
+  array(
+    select field ->> 'id'
+    from jsonb_array_elements(module_versions.fields) as field, module_versions as latest
+    where (latest.module_id, latest.version) = (modules.id, modules.version)
+      and not latest.fields @> jsonb_build_array(jsonb_build_object('id', field -> 'id'))
+  ) as removed_field_ids`;
+
 const DETAIL_COLUMNS = sql`
   reports.company_id, reports.module_version, reports.label_values,
   reports.field_values as "values", reports.clock_mismatch,
-  reports.created_at, reports.received_at, reports.updated_at, report_version.fields,
-  array(
-    select field ->> 'id' from jsonb_array_elements(report_version.fields) as field
-    where not latest_version.fields @> jsonb_build_array(jsonb_build_object('id', field -> 'id'))
-  ) as removed_field_ids,
+  reports.created_at, reports.received_at, reports.updated_at, ${FIELD_COLUMNS},
   to_json(array(
     select json_build_object(
       'id', id, 'reportId', report_id, 'width', width, 'height', height, 'bytes', bytes
@@ -73,14 +80,12 @@ async function findReport(
   database: Database,
   condition: Expression<SqlBool>,
 ): Promise<Report | undefined> {
-  const { rows } = await sql<ReportRow>`
+  const { rows } = await sql<ReportRow>`${PREPARED}
     select ${SUMMARY_COLUMNS}, ${DETAIL_COLUMNS}
     from reports
     ${SUMMARY_JOINS}
-    join module_versions as report_version
-      on (report_version.module_id, report_version.version) = (modules.id, reports.module_version)
-    join module_versions as latest_version
-      on (latest_version.module_id, latest_version.version) = (modules.id, modules.version)
+    join module_versions
+      on (module_versions.module_id, module_versions.version) = (modules.id, reports.module_version)
     where ${condition}
   `.execute(database);
   return rows.map(convertToReport)[0];

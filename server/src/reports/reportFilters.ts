@@ -6,15 +6,28 @@ import { buildScopeCondition } from './reportScope.js';
 
 /** At most 9 digits, so that the number fits the `integer` column. */
 const REPORT_NUMBER_PATTERN = /^#\s*(\d{1,9})$/;
-const TRIGRAM_PATTERN = /[\p{L}\p{Nd}]{3}/u;
+/** pg_trgm gets a trigram from 3 letters or digits, or from the start of a word, as in `#42`. */
+const TRIGRAM_PATTERN = /[\p{L}\p{Nd}]{3}|[^\p{L}\p{Nd}][\p{L}\p{Nd}]/u;
+/** Captures the last 8 digits of a longer number. */
+const NUMBER_SUFFIX_PATTERN = /^\d+(\d{8})$/;
 
-function buildSubstringCondition(substring: string): Expression<SqlBool> {
-  // For a pattern without a trigram, `like` would read the whole trigram index.
-  if (!TRIGRAM_PATTERN.test(substring)) {
-    return sql`strpos(reports.search_text, ${substring}) > 0`;
-  }
+function buildLikeCondition(substring: string): Expression<SqlBool> {
   const pattern = `%${substring.replace(/[\\%_]/g, '\\$&')}%`;
   return sql`reports.search_text like ${pattern}`;
+}
+
+function buildSubstringCondition(substring: string): Expression<SqlBool> {
+  const indexedCondition = buildLikeCondition(substring);
+  // `is true` hides the condition from the trigram index and keeps the planner's row estimate.
+  const unindexedCondition = sql<SqlBool>`(${indexedCondition}) is true`;
+
+  // A company's pallet and product numbers share a prefix, which would only slow the index lookup.
+  const numberSuffix = NUMBER_SUFFIX_PATTERN.exec(substring)?.[1];
+  if (numberSuffix) {
+    return sql`(${buildLikeCondition(numberSuffix)} and ${unindexedCondition})`;
+  }
+  // A lookup without a trigram would read the whole index.
+  return TRIGRAM_PATTERN.test(substring) ? indexedCondition : unindexedCondition;
 }
 
 function buildSearchCondition(companyId: string, searchTerm: string): Expression<SqlBool> {

@@ -7,7 +7,8 @@ export function buildScopeCondition(user: User): RawBuilder<SqlBool> {
     case 'operator':
       return sql`reports.author_id = ${user.id}`;
     case 'reviewer':
-      return sql`reports.site_id = any(${user.siteIds})`;
+      // The sites imply the company, but naming it lets PostgreSQL use the indexes that it leads.
+      return sql`(reports.company_id = ${user.companyId} and reports.site_id = any(${user.siteIds}))`;
     case 'admin':
       return sql`reports.company_id = ${user.companyId}`;
   }

@@ -17,17 +17,15 @@ export function postModule(admin, overrides = {}) {
 /** Saves an edit that started from `module`. */
 export function putModule(admin, module, overrides = {}) {
   const { id, name, icon, active, fields, version, revision } = module;
-  return admin.client
-    .put(`/admin/modules/${id}`)
-    .send({
-      name,
-      icon,
-      active,
-      fields,
-      baseVersion: version,
-      baseRevision: revision,
-      ...overrides,
-    });
+  return admin.client.put(`/admin/modules/${id}`).send({
+    name,
+    icon,
+    active,
+    fields,
+    baseVersion: version,
+    baseRevision: revision,
+    ...overrides,
+  });
 }
 
 export function patchModule(admin, module, active) {

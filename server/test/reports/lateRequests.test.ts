@@ -6,6 +6,7 @@ import {
   createReportFixture,
   createTestJpeg,
   createTestReport,
+  fetchReport,
   patchReport,
   postComment,
   postStatus,
@@ -71,6 +72,15 @@ describe('after an option was removed and a required field was added', () => {
     const report = await createTestReport(fixture.operator, fixture, { values });
 
     expect(report).toMatchObject({ moduleVersion: 1, values });
+  });
+
+  it('responds to a queued create with the same report as a later read', async () => {
+    const fixture = await createModuleFixture();
+    await changeFields(fixture);
+
+    const report = await createTestReport(fixture.operator, fixture);
+
+    expect(await fetchReport(fixture.reviewer, report)).toEqual(report);
   });
 
   it("validates an edit against the report's version", async () => {

@@ -43,6 +43,7 @@ describe('GET /reports?ref', () => {
   it.each([
     ['% as a wildcard', '340%017'],
     ['_ as a wildcard', 'bin_5x'],
+    ['a number that shares only its last 8 digits', '999999999900000017'],
     ['a label date', '270630'],
     ['a label quantity', '9988'],
     ['a text field', 'forklift'],

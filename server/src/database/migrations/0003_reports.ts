@@ -38,9 +38,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on reports (company_id, reported_at desc, id desc);
     create index on reports (site_id, reported_at desc, id desc);
     create index on reports (company_id, status, reported_at desc, id desc);
+    create index on reports (site_id, status, reported_at desc, id desc);
     create index on reports (site_id, module_id, status, reported_at desc, id desc);
+    create index on reports (module_id, reported_at desc, id desc);
     create index on reports (author_id, reported_at desc, id desc);
     create index on reports using gin (search_text gin_trgm_ops);
+    -- The default sample cannot tell a frequent substring, best found newest first, from a rare one.
+    alter table reports alter search_text set statistics 1000;
 
     create table report_claims (
       report_id uuid not null,
