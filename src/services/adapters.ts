@@ -23,6 +23,7 @@ export interface NetworkMonitor {
 export interface PhotoStorage {
   movePhoto(sourceUri: string, reportId: string, photoId: string): Promise<void>;
   getPhotoUri(reportId: string, photoId: string): string;
+  hasPhoto(reportId: string, photoId: string): Promise<boolean>;
   listReportIds(): Promise<string[]>;
   /** Succeeds when the directory does not exist. */
   deleteDirectory(reportId: string): Promise<void>;

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingBottom: 48,
     backgroundColor: '#4A3722',
   },
-  sceneAfterRead: { justifyContent: 'flex-start', paddingTop: 150 },
+  sceneAfterRead: { justifyContent: 'flex-start', paddingTop: 158 },
   label: {
     width: 270,
     height: 140,

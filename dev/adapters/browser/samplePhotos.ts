@@ -31,6 +31,7 @@ export function createSamplePhotoStorage(samples: SourceImage[]): PhotoStorage {
       const sampleIndex = localStorage.getItem(`${KEY_PREFIX}${reportId}/${photoId}`) ?? -1;
       return samples[Number(sampleIndex)]?.uri ?? 'blob:missing';
     },
+    hasPhoto: async (reportId, photoId) => `${KEY_PREFIX}${reportId}/${photoId}` in localStorage,
     listReportIds: async () => listKeys(KEY_PREFIX).map((key) => key.split('/')[1] ?? ''),
     async deleteDirectory(reportId) {
       listKeys(KEY_PREFIX + reportId).forEach((key) => localStorage.removeItem(key));
