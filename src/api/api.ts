@@ -14,6 +14,10 @@ export const api = generatedApi
       createSite: { invalidatesTags: ['sites', 'bootstrap'] },
       updateSite: { invalidatesTags: ['sites', 'bootstrap', 'reports'] },
       deleteSite: { invalidatesTags: ['sites', 'bootstrap', 'users'] },
+      updateSubscriptions: { invalidatesTags: ['bootstrap'] },
+      updateStatusEmails: { invalidatesTags: ['bootstrap'] },
+      getOverview: { providesTags: ['reports'] },
+      getStatusCounts: { providesTags: ['reports'] },
       updateUser: { invalidatesTags: ['users', 'bootstrap'] },
     },
   })

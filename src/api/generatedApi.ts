@@ -60,10 +60,7 @@ const injectedRtkApi = api
         invalidatesTags: ['reports'],
       }),
       deleteReport: build.mutation<DeleteReportApiResponse, DeleteReportApiArg>({
-        query: (queryArg) => ({
-          url: `/reports/${queryArg.id}`,
-          method: 'DELETE',
-        }),
+        query: (queryArg) => ({ url: `/reports/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['reports'],
       }),
       addComment: build.mutation<AddCommentApiResponse, AddCommentApiArg>({
@@ -100,11 +97,7 @@ const injectedRtkApi = api
         providesTags: ['photos'],
       }),
       logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/login`,
-          method: 'POST',
-          body: queryArg.loginRequest,
-        }),
+        query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginRequest }),
         invalidatesTags: ['auth'],
       }),
       refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
@@ -241,10 +234,7 @@ const injectedRtkApi = api
         invalidatesTags: ['modules'],
       }),
       deleteModule: build.mutation<DeleteModuleApiResponse, DeleteModuleApiArg>({
-        query: (queryArg) => ({
-          url: `/admin/modules/${queryArg.id}`,
-          method: 'DELETE',
-        }),
+        query: (queryArg) => ({ url: `/admin/modules/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['modules'],
       }),
       listSites: build.query<ListSitesApiResponse, ListSitesApiArg>({
@@ -252,11 +242,7 @@ const injectedRtkApi = api
         providesTags: ['sites'],
       }),
       createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
-        query: (queryArg) => ({
-          url: `/admin/sites`,
-          method: 'POST',
-          body: queryArg.siteInput,
-        }),
+        query: (queryArg) => ({ url: `/admin/sites`, method: 'POST', body: queryArg.siteInput }),
         invalidatesTags: ['sites'],
       }),
       updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
@@ -268,10 +254,7 @@ const injectedRtkApi = api
         invalidatesTags: ['sites'],
       }),
       deleteSite: build.mutation<DeleteSiteApiResponse, DeleteSiteApiArg>({
-        query: (queryArg) => ({
-          url: `/admin/sites/${queryArg.id}`,
-          method: 'DELETE',
-        }),
+        query: (queryArg) => ({ url: `/admin/sites/${queryArg.id}`, method: 'DELETE' }),
         invalidatesTags: ['sites'],
       }),
       listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
@@ -309,10 +292,7 @@ const injectedRtkApi = api
         invalidatesTags: ['users'],
       }),
       revokeUserSessions: build.mutation<RevokeUserSessionsApiResponse, RevokeUserSessionsApiArg>({
-        query: (queryArg) => ({
-          url: `/admin/users/${queryArg.id}/sessions`,
-          method: 'DELETE',
-        }),
+        query: (queryArg) => ({ url: `/admin/users/${queryArg.id}/sessions`, method: 'DELETE' }),
         invalidatesTags: ['users'],
       }),
       getSetPasswordPage: build.query<GetSetPasswordPageApiResponse, GetSetPasswordPageApiArg>({

@@ -3,17 +3,17 @@ import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
 import type { ReactNode } from 'react';
 import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
-import { TextBox } from './TextBox';
+import { TextBox, type TextBoxProps } from './TextBox';
 
-interface SearchBoxProps {
-  label: string;
+interface SearchBoxProps extends Omit<TextBoxProps, 'onChange'> {
   value: string;
   onChange(text: string): void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode {
+export function SearchBox({ label, value, onChange, ...inputProps }: SearchBoxProps): ReactNode {
   return (
     <TextBox
+      {...inputProps}
       label={label}
       placeholder={label}
       icon={SearchNormal1}

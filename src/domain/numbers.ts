@@ -9,10 +9,12 @@ const DECIMAL_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const SPACE_GROUPED_NUMBER = /^[+-]?\d{1,3}(\s\d{3})+([.,]\d*)?$/;
 /** `1,234` is about one in some locales and above a thousand in others. */
 const AMBIGUOUS_NUMBER = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+/** East Asian keyboards type these. Normalizing all of the input would also read `10²` as 102. */
+const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E]+/g;
 
 export function parseNumber(input: string, decimalSeparator: string): ParsedNumber {
   const typedText = input
-    .normalize('NFKC')
+    .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'))
     .trim()
     .replace(/^[-−–]\s*/, '-');
   const text = SPACE_GROUPED_NUMBER.test(typedText) ? typedText.replace(/\s/g, '') : typedText;
@@ -22,20 +24,19 @@ export function parseNumber(input: string, decimalSeparator: string): ParsedNumb
   if (AMBIGUOUS_NUMBER.test(text) && !text.includes(decimalSeparator)) {
     return { error: 'ambiguous' };
   }
-  if (text.replace(/\D/g, '').length > MAX_NUMBER_DIGITS) {
+  if (text.replace(/^[+-]?0|\D/g, '').length > MAX_NUMBER_DIGITS) {
     return { error: 'too_many_digits' };
   }
   return { value: Number(text.replace(',', '.')) };
 }
 
-const plainNumberFormat = new Intl.NumberFormat('en', {
-  useGrouping: false,
-  maximumSignificantDigits: MAX_NUMBER_DIGITS,
-});
-
-/** Formats `value` without grouping or an exponent, so that `parseNumber` reads it back. */
+/** Formats `value` without grouping or a negative exponent, so that `parseNumber` reads it back. */
 export function formatNumber(value: number, decimalSeparator: string): string {
-  return plainNumberFormat.format(value).replace('.', decimalSeparator);
+  const shortestText = String(Number(value.toPrecision(MAX_NUMBER_DIGITS)));
+  const text = shortestText.includes('e-')
+    ? value.toFixed(MAX_NUMBER_DIGITS).replace(/\.?0+$/, '')
+    : shortestText;
+  return text.replace('.', decimalSeparator);
 }
 
 export function describeRange(

@@ -12,6 +12,7 @@ export const MAX_REFERENCE_LENGTH = 40;
 export const MAX_TEXT_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 1000;
 export const MAX_PHOTOS_PER_REPORT = 6;
+export const MAX_LABEL_VALUE_COUNT = 50;
 
 /** The part of a report that its author can edit. */
 export type ReportContent = Pick<Report, 'reference' | 'labelValues' | 'values'>;

@@ -1,5 +1,8 @@
 import type { ReportFilters } from '../api/api';
-import type { LocalReportSummary } from './report';
+import { parseScan } from './barcode/parseScan';
+import { MAX_TEXT_LENGTH, type LocalReportSummary } from './report';
+
+const REPORT_NUMBER_SEARCH = /^#\s*(\d+)$/;
 
 export const NO_FILTERS: ReportFilters = {};
 
@@ -7,9 +10,21 @@ export function hasFilters(filters: ReportFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 
+/** Returns the `ref` filter for typed or scanned input. A GS1 code gives its best identifier. */
+export function parseSearchTerm(input: string): string | undefined {
+  // The server rejects a longer term, and no stored value is longer.
+  return [...parseScan(input).reference].slice(0, MAX_TEXT_LENGTH).join('') || undefined;
+}
+
+/** True when other filters may hide reports that match the search. */
+export function isSearchNarrowed({ ref, ...otherFilters }: ReportFilters): boolean {
+  return Boolean(ref) && hasFilters(otherFilters);
+}
+
 function matchesSearch(report: LocalReportSummary, search: string): boolean {
   const text = search.trim().toLowerCase();
-  return text === `#${report.reportNumber}` || report.searchText.includes(text);
+  const searchedNumber = Number(REPORT_NUMBER_SEARCH.exec(text)?.[1]);
+  return searchedNumber === report.reportNumber || report.searchText.includes(text);
 }
 
 /** The server's list filters, for the reports that are on the phone. */

@@ -3,6 +3,7 @@ import { parseScan } from './barcode/parseScan';
 import { normalizeFieldValue, validateFieldValue, type FieldErrorCode } from './fieldValidation';
 import { describeRange, formatNumber, MAX_NUMBER_DIGITS, parseNumber } from './numbers';
 import {
+  MAX_LABEL_VALUE_COUNT,
   MAX_PHOTOS_PER_REPORT,
   MAX_REFERENCE_LENGTH,
   MAX_TEXT_LENGTH,
@@ -101,7 +102,11 @@ export function resolveReference({ reference, labelValues }: ReferenceValues): R
 }
 
 export function findReferenceError(values: ReferenceValues): string | undefined {
-  return findLengthError(resolveReference(values).reference, MAX_REFERENCE_LENGTH);
+  const { reference, labelValues } = resolveReference(values);
+  if (Object.keys(labelValues).length > MAX_LABEL_VALUE_COUNT) {
+    return `This label has more than ${MAX_LABEL_VALUE_COUNT} values. Type its number instead.`;
+  }
+  return findLengthError(reference, MAX_REFERENCE_LENGTH);
 }
 
 /** Converts a form that has no errors. */

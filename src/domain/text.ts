@@ -1,8 +1,12 @@
 /** U+0000 and unpaired surrogates, which PostgreSQL cannot store. */
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const UNSTORABLE_CODE_POINT = /^[\0\uD800-\uDFFF]$/;
 
 export function normalizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+  // Babel rewrites a surrogate range under the `u` flag so that it also matches the character before.
+  return [...text]
+    .filter((codePoint) => !UNSTORABLE_CODE_POINT.test(codePoint))
+    .join('')
+    .trim();
 }
 
 /** Counts Unicode code points, as the server does. */

@@ -1,19 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { api, type ReportFilters } from '../api/api';
 import type { LocalReportSummary } from '../domain/report';
 import { matchesFilters } from '../domain/reportFilters';
 import { joinPages } from '../redux/cacheSlice';
 import { useAppSelector } from '../redux/hooks';
 import { selectMergedReports } from '../redux/selectMergedReports';
-
-const POLLING_INTERVAL_MS = 30_000;
+import { usePollingOptions, useRefetchOnScreenFocus } from './useAutoRefresh';
 
 export interface ReportListState {
   reports: LocalReportSummary[];
   /** Neither the server nor the cache has answered for these filters yet. */
   isLoading: boolean;
   isLoadingMore: boolean;
+  isFetching: boolean;
   error: unknown;
   /** The age of the data, when it could not be refreshed. */
   staleDataTimeMs: number | undefined;
@@ -23,7 +22,6 @@ export interface ReportListState {
 
 /** The server's list, or the cached one, merged with the reports on the phone. */
 export function useReportList(filters: ReportFilters): ReportListState {
-  const navigation = useNavigation();
   const {
     currentData,
     error,
@@ -32,11 +30,8 @@ export function useReportList(filters: ReportFilters): ReportListState {
     hasNextPage,
     fetchNextPage,
     refetch,
-  } = api.useListReportPagesInfiniteQuery(filters, {
-    pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+  } = api.useListReportPagesInfiniteQuery(filters, usePollingOptions());
+  useRefetchOnScreenFocus(refetch);
 
   const isConnected = useAppSelector((state) => state.device.isConnected);
   const cachedList = useAppSelector((state) => state.cache.list);
@@ -56,6 +51,7 @@ export function useReportList(filters: ReportFilters): ReportListState {
     reports,
     isLoading: !serverList && !error && (isConnected || !cachedList),
     isLoadingMore: isFetchingNextPage,
+    isFetching,
     error,
     staleDataTimeMs: isStale ? list?.requestedAtMs : undefined,
     refetchList: () => refetch(),

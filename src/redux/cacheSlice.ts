@@ -1,6 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { api, type ReportFilters } from '../api/api';
-import type { Bootstrap, ReportSummary, User } from '../api/generatedApi';
+import type { Bootstrap, Overview, ReportSummary, StatusCounts, User } from '../api/generatedApi';
 import { pickNewerReport, type LocalReport } from '../domain/report';
 import { hasFilters } from '../domain/reportFilters';
 import { recordRemoved } from './outboxSlice';
@@ -9,6 +9,9 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
 const MAX_CACHED_LIST_ITEMS = 200;
 const MAX_RECENT_REPORTS = 30;
 const MAX_DELETED_REPORT_IDS = 100;
+const MAX_CACHED_OVERVIEWS = 12;
+
+export const ALL_SITES_KEY = 'all';
 
 export interface ReportList {
   items: ReportSummary[];
@@ -21,6 +24,13 @@ export interface RecentReport {
   cachedAtMs: number;
 }
 
+export interface CachedOverview {
+  /** Absent for all sites. */
+  siteId?: string;
+  overview: Overview;
+  cachedAtMs: number;
+}
+
 /** The signed-in user's replaceable data. Each property is stored under its own key. */
 export interface CacheState {
   bootstrap: Bootstrap | null;
@@ -29,6 +39,11 @@ export interface CacheState {
   recentReports: RecentReport[];
   /** Hides deleted reports that an older list still contains. */
   deletedReportIds: string[];
+  /** One per site and period length, latest first. */
+  overviews: CachedOverview[];
+  /** By site id or `ALL_SITES_KEY`. */
+  statusCountsBySite: Record<string, StatusCounts>;
+  isEmailHintDismissed: boolean;
   lastSiteId: string | null;
   lastSyncAtMs: number | null;
 }
@@ -38,6 +53,9 @@ const initialState: CacheState = {
   list: null,
   recentReports: [],
   deletedReportIds: [],
+  overviews: [],
+  statusCountsBySite: {},
+  isEmailHintDismissed: false,
   lastSiteId: null,
   lastSyncAtMs: null,
 };
@@ -67,10 +85,36 @@ export function joinPages(pages: ReportList[]): ReportList {
 // A filtered list adds to the cache, so that a search with no result does not empty it.
 function cacheList(state: CacheState, list: ReportList, filters: ReportFilters): void {
   const receivedIds = new Set(list.items.map(({ id }) => id));
-  const earlierItems = hasFilters(filters) ? (state.list?.items ?? []) : [];
-  const items = [...list.items, ...earlierItems.filter(({ id }) => !receivedIds.has(id))];
-  state.list = { ...list, items: items.slice(0, MAX_CACHED_LIST_ITEMS) };
+  const earlierList = hasFilters(filters) ? state.list : null;
+  const earlierItems = earlierList?.items.filter(({ id }) => !receivedIds.has(id)) ?? [];
+  state.list = {
+    items: [...list.items, ...earlierItems].slice(0, MAX_CACHED_LIST_ITEMS),
+    // The combined list is only as current as its oldest part.
+    requestedAtMs: (earlierList ?? list).requestedAtMs,
+  };
 }
+
+/** Matches the period by its length, so that yesterday's figures are still found offline. */
+export function findCachedOverview(
+  { overviews }: CacheState,
+  siteId: string | undefined,
+  dayCount: number,
+): CachedOverview | undefined {
+  return overviews.find(
+    (cached) => cached.siteId === siteId && cached.overview.days.length === dayCount,
+  );
+}
+
+function cacheOverview(state: CacheState, latest: CachedOverview): void {
+  const replaced = findCachedOverview(state, latest.siteId, latest.overview.days.length);
+  const others = state.overviews.filter((cached) => cached !== replaced);
+  state.overviews = [latest, ...others].slice(0, MAX_CACHED_OVERVIEWS);
+}
+
+const isPreferenceUpdate = isAnyOf(
+  api.endpoints.updateSubscriptions.matchFulfilled,
+  api.endpoints.updateStatusEmails.matchFulfilled,
+);
 
 export const cacheSlice = createSlice({
   name: 'cache',
@@ -82,9 +126,14 @@ export const cacheSlice = createSlice({
     itemAcknowledged(state, { payload: acknowledgedAtMs }: PayloadAction<number>) {
       state.lastSyncAtMs = acknowledgedAtMs;
     },
+    emailHintDismissed(state) {
+      state.isEmailHintDismissed = true;
+    },
     scopeChanged(state) {
       state.list = null;
       state.recentReports = [];
+      state.overviews = [];
+      state.statusCountsBySite = {};
     },
   },
   extraReducers: (builder) =>
@@ -107,6 +156,18 @@ export const cacheSlice = createSlice({
           state.lastSyncAtMs = meta.fulfilledTimeStamp;
         }
       })
+      .addMatcher(isPreferenceUpdate, (state, { payload }) => {
+        if (state.bootstrap && payload?.subscriptions) {
+          state.bootstrap.preferences = payload;
+        }
+      })
+      .addMatcher(api.endpoints.getOverview.matchFulfilled, (state, { payload, meta }) => {
+        const siteId = meta.arg.originalArgs.site;
+        cacheOverview(state, { siteId, overview: payload, cachedAtMs: meta.fulfilledTimeStamp });
+      })
+      .addMatcher(api.endpoints.getStatusCounts.matchFulfilled, (state, { payload, meta }) => {
+        state.statusCountsBySite[meta.arg.originalArgs.site ?? ALL_SITES_KEY] = payload;
+      })
       .addMatcher(api.endpoints.listReportPages.matchFulfilled, (state, { payload, meta }) => {
         cacheList(state, joinPages(payload.pages), meta.arg.originalArgs);
       })
@@ -120,4 +181,5 @@ export const cacheSlice = createSlice({
       }),
 });
 
-export const { siteSelected, itemAcknowledged, scopeChanged } = cacheSlice.actions;
+export const { siteSelected, itemAcknowledged, emailHintDismissed, scopeChanged } =
+  cacheSlice.actions;

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import Scan from 'iconsax-react-nativejs/dist/cjs/Scan';
+import Scanner from 'iconsax-react-nativejs/dist/cjs/Scanner';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -65,7 +65,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
           style={styles.scanButton}
           onPress={() => navigation.navigate(isOperator ? 'ScanLabel' : 'ScanSearch', {})}
         >
-          <Icon icon={Scan} color={colors.onAccent} size={30} />
+          <Icon icon={Scanner} color={colors.onAccent} size={30} />
         </Touchable>
       </Row>
     </View>

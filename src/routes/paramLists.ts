@@ -2,13 +2,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReportFilters } from '../api/api';
+import type { AdminModule, AdminUser } from '../api/generatedApi';
+import type { ModuleTemplate } from '../domain/moduleTemplates';
 import type { LocalReport } from '../domain/report';
 import type { ReferenceValues } from '../domain/reportForm';
 
 export type TabParamList = {
   Home: undefined;
   MyReports: undefined;
-  Reports: { filters: ReportFilters } | undefined;
+  Reports: { filters: ReportFilters; shouldFocusSearch?: boolean } | undefined;
   Overview: undefined;
   Emails: undefined;
   Manage: undefined;
@@ -27,6 +29,9 @@ export type StackParamList = {
   ReportDetail: { reportId: string };
   ChangePassword: undefined;
   EmailSettings: undefined;
+  /** Edits `module`, or creates one that is blank or starts from `template`. */
+  ModuleEditor: { module?: AdminModule; template?: ModuleTemplate };
+  UserDetail: { user: AdminUser };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -40,5 +40,9 @@ export function createSiteRouter(database: FakeDatabase): Router {
     response.sendStatus(204);
   });
 
+  router.get('/admin/time-zones', (_request, response) => {
+    response.json(Intl.supportedValuesOf('timeZone'));
+  });
+
   return router;
 }

@@ -1,4 +1,4 @@
-import ScanIcon from 'iconsax-react-nativejs/dist/cjs/Scan';
+import Scanner from 'iconsax-react-nativejs/dist/cjs/Scanner';
 import type { ReactNode } from 'react';
 import { parseScan, type Scan } from '../../domain/barcode/parseScan';
 import { SPACING } from '../../theme/tokens';
@@ -57,7 +57,7 @@ export function CodeInput({
         />
         <IconButton
           label={`Scan ${label}`}
-          icon={ScanIcon}
+          icon={Scanner}
           variant="neutral"
           isSquare
           onPress={openCamera}

@@ -29,10 +29,11 @@ const SYNC_BADGES = {
 } as const;
 
 function Thumbnail({ report }: { report: LocalReportSummary }): ReactNode {
-  const { id: reportId, thumbnailPhotoId: photoId } = report;
+  const reportId = report.id;
   const localPhotoIds = useAppSelector(
     (state) => state.outbox.recordsByReportId[reportId]?.localPhotoIds,
   );
+  const photoId = report.thumbnailPhotoId ?? localPhotoIds?.[0];
   if (!photoId) {
     return <ModuleIcon iconKey={report.moduleIcon} size={THUMBNAIL_SIZE} />;
   }

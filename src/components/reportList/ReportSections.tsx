@@ -78,7 +78,12 @@ export function ReportSections({
       return <ListSkeleton />;
     }
     const hasNoData = Boolean(list.error) && list.staleDataTimeMs === undefined;
-    return hasNoData ? <ErrorState error={list.error} onRetry={list.refetchList} /> : emptyState;
+    if (hasNoData) {
+      return (
+        <ErrorState error={list.error} isRetrying={list.isFetching} onRetry={list.refetchList} />
+      );
+    }
+    return emptyState;
   }
 
   return (

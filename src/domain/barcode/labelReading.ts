@@ -6,6 +6,8 @@ import { createLabelScan, getBarcodeText, parseScan, type Scan } from './parseSc
 export interface LabelReading {
   scan: Scan;
   barcodeCount: number;
+  /** The barcode that started the reading, unless the operator typed or chose `scan`. */
+  firstBarcode?: CameraBarcode;
   /** A barcode that contradicts `scan`, and so belongs to another label. */
   conflictingScan?: Scan;
 }
@@ -43,14 +45,16 @@ export function addBarcode(
     return reading;
   }
   if (!reading) {
-    return startReading(scan);
+    return { ...startReading(scan), firstBarcode: barcode };
   }
   if (!isGs1Scan(scan)) {
     return markConflict(reading, scan);
   }
   if (!isGs1Scan(reading.scan)) {
     // The camera may have read the label's unprefixed second barcode first.
-    return addBarcode(startReading(scan), { type: 'code128', data: reading.scan.text });
+    return reading.firstBarcode
+      ? addBarcode(startReading(scan), reading.firstBarcode)
+      : markConflict(reading, scan);
   }
 
   const heldValues = reading.scan.labelValues;

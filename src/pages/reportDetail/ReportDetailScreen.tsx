@@ -10,6 +10,7 @@ import { useReport } from '../../hooks/useReport';
 import type { StackScreenProps } from '../../routes/paramLists';
 import { useBootstrap } from '../../services/contexts';
 import { AuthorActions } from './components/AuthorActions';
+import { PdfButton } from './components/PdfButton';
 import { PhotoStrip } from './components/PhotoStrip';
 import { ReportNotices } from './components/ReportNotices';
 import { ReviewerActions } from './components/ReviewerActions';
@@ -20,7 +21,7 @@ export function ReportDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'ReportDetail'>): ReactNode {
-  const { user } = useBootstrap();
+  const isOperator = useBootstrap().user.role === 'operator';
   const reportState = useReport(route.params.reportId);
   const { report, record, error, isMissing, isFetching, refetchReport } = reportState;
   const { refreshControl } = usePullToRefresh(refetchReport);
@@ -66,15 +67,10 @@ export function ReportDetailScreen({
             report.reportNumber !== null && `#${report.reportNumber}`,
             report.siteName,
           )}
+          trailing={!isOperator && <PdfButton report={report} />}
         />
       }
-      footer={
-        user.role === 'operator' ? (
-          <AuthorActions report={report} />
-        ) : (
-          <ReviewerActions report={report} />
-        )
-      }
+      footer={isOperator ? <AuthorActions report={report} /> : <ReviewerActions report={report} />}
     >
       <ScreenScrollView refreshControl={refreshControl}>
         <ReportNotices {...reportState} report={report} />

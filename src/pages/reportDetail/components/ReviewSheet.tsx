@@ -5,8 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Row } from '../../../components/Layout';
+import { OptionCard } from '../../../components/OptionCard';
 import { Sheet } from '../../../components/Sheet';
-import { StatusBadge } from '../../../components/StatusBadge';
+import { STATUS_BADGES, StatusBadge } from '../../../components/StatusBadge';
 import { MAX_COMMENT_LENGTH, type LocalReport } from '../../../domain/report';
 import { findLengthError, normalizeText } from '../../../domain/text';
 import { useOutboxChange } from '../../../hooks/useOutboxChange';
@@ -14,7 +15,6 @@ import { useUserSession } from '../../../services/contexts';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { SPACING } from '../../../theme/tokens';
 import { ACTION_BY_TARGET_STATUS } from '../statusActions';
-import { StatusOption } from './StatusOption';
 
 export interface Review {
   /** The report as it was when the sheet opened, so that a later change by someone else conflicts. */
@@ -64,9 +64,12 @@ export function ReviewSheet({
         </Row>
       )}
       {targetStatuses.map((status) => (
-        <StatusOption
+        <OptionCard
           key={status}
-          status={status}
+          label={STATUS_BADGES[status].label}
+          tone={STATUS_BADGES[status].tone}
+          icon={ACTION_BY_TARGET_STATUS[status].icon}
+          description={ACTION_BY_TARGET_STATUS[status].description}
           isSelected={status === targetStatus}
           onPress={() => setTargetStatus(status)}
         />

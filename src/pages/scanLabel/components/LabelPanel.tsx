@@ -50,7 +50,7 @@ export function LabelPanel({
   const reference = options.find(({ text }) => text === pickedText)?.text ?? scan.reference;
   const values = { reference, labelValues: scan.labelValues };
   const otherEntries = describeLabelValues(scan.labelValues).filter(
-    ({ text }) => text !== reference,
+    (entry) => !options.some(({ ai }) => ai === entry.ai),
   );
   const knownModule = modules.find(({ id }) => id === moduleId);
   return (
