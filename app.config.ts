@@ -67,6 +67,10 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
+    // The app is in English, and Android would mirror it on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
+    // A Bluetooth scanner that connects or sleeps changes `navigation`, which would close the form.
+    ['./plugins/withAndroidConfigChanges', { names: ['navigation'] }],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
     ['./plugins/withAndroidAccentColor', { light: '#A34A00', dark: '#FFAD66' }],
   ],
