@@ -1,7 +1,7 @@
-import { isObject, parseJson, serializeDurably } from '../domain/json';
+import { isObject, serializeDurably } from '../domain/json';
 import { SerialQueue } from '../domain/SerialQueue';
 import type { KeyValueStorage } from '../services/adapters';
-import { getCollectionKeyPrefix, getKeySuffix, listKeys } from '../services/storageKeys';
+import { getCollectionKeyPrefix, readCollection } from '../services/storageKeys';
 import { OUTBOX_SCHEMA_VERSION, type OutboxRecord } from './records';
 
 export interface RecordListener {
@@ -41,14 +41,12 @@ export class RecordStore {
   }
 
   async loadRecords(): Promise<void> {
-    const entries = await this.storage.multiGet(await listKeys(this.storage, this.keyPrefix));
     const records: OutboxRecord[] = [];
-    for (const [key, json] of entries) {
-      const value = parseJson(json);
+    for (const { keySuffix, value } of await readCollection(this.storage, this.keyPrefix)) {
       if (isOutboxRecord(value)) {
         records.push(value);
-      } else if (json !== null) {
-        this.unreadableReportIds.add(getKeySuffix(key));
+      } else {
+        this.unreadableReportIds.add(keySuffix);
       }
     }
     records.sort((first, second) => (first.report.createdAt < second.report.createdAt ? -1 : 1));

@@ -1,9 +1,9 @@
 import type { Module, Site } from '../api/generatedApi';
-import { isObject, parseJson, serializeDurably } from '../domain/json';
+import { isObject, serializeDurably } from '../domain/json';
 import type { ReportFormValues } from '../domain/reportForm';
 import { SerialQueue } from '../domain/SerialQueue';
 import type { KeyValueStorage } from './adapters';
-import { getCollectionKeyPrefix, listKeys } from './storageKeys';
+import { getCollectionKeyPrefix, readCollection } from './storageKeys';
 
 const DRAFT_SCHEMA_VERSION = 1;
 
@@ -38,14 +38,17 @@ export class DraftStore {
 
   /** The process may end between a save and the removal of its draft, so saved ones are skipped. */
   async loadDrafts(isReportSaved: (reportId: string) => boolean): Promise<Draft[]> {
-    const entries = await this.storage.multiGet(await listKeys(this.storage, this.keyPrefix));
-    for (const [, json] of entries) {
-      const draft = parseJson(json);
+    for (const { value: draft } of await readCollection(this.storage, this.keyPrefix)) {
       if (isDraft(draft) && !isReportSaved(draft.reportId)) {
         this.drafts.set(draft.reportId, draft);
       }
     }
     return [...this.drafts.values()];
+  }
+
+  /** Also true for a draft whose write has failed, which the operator can still finish. */
+  hasDraft(reportId: string): boolean {
+    return !this.isClosed && this.drafts.has(reportId);
   }
 
   async saveDraft(draft: Draft): Promise<void> {

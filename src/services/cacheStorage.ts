@@ -1,24 +1,18 @@
-import { parseJson } from '../domain/json';
 import { SerialQueue } from '../domain/SerialQueue';
 import type { CacheState } from '../redux/cacheSlice';
 import { watchState, type AppStore } from '../redux/store';
 import type { KeyValueStorage } from './adapters';
 import { logWarning } from './logWarning';
-import { getCollectionKeyPrefix, getKeySuffix, listKeys } from './storageKeys';
+import { getCollectionKeyPrefix, readCollection } from './storageKeys';
 
 /** An entry that cannot be read is left out, because the server can replace it. */
 export async function loadCache(
   storage: KeyValueStorage,
   userId: string,
 ): Promise<Partial<CacheState>> {
-  const keys = await listKeys(storage, getCollectionKeyPrefix(userId, 'cache'));
-  const entries = await Promise.all(
-    keys.map(async (key) => [
-      getKeySuffix(key),
-      await storage.getItem(key).then(parseJson, () => undefined),
-    ]),
-  );
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+  const entries = await readCollection(storage, getCollectionKeyPrefix(userId, 'cache'));
+  const readableEntries = entries.filter(({ value }) => value !== undefined);
+  return Object.fromEntries(readableEntries.map(({ keySuffix, value }) => [keySuffix, value]));
 }
 
 export function saveCacheEntry(
