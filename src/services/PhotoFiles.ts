@@ -24,6 +24,7 @@ export class PhotoFiles {
 
   constructor(
     private readonly adapters: Pick<Adapters, 'storage' | 'photoStorage' | 'imageEncoder'>,
+    private readonly hasDraftInMemory: (reportId: string) => boolean,
   ) {}
 
   /** Returns the photo's id once its resized file is in durable storage. */
@@ -78,7 +79,7 @@ export class PhotoFiles {
         // A form that is open now may save and close while storage is read.
         const retainedIds = new Set([...this.retentions].map(({ reportId }) => reportId));
         for (const reportId of await listUnusedReportIds()) {
-          if (!retainedIds.has(reportId)) {
+          if (!retainedIds.has(reportId) && !this.hasDraftInMemory(reportId)) {
             await this.adapters.photoStorage.deleteDirectory(reportId);
           }
         }

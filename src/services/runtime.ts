@@ -27,7 +27,11 @@ export function createRuntime(
   const store: AppStore = createStore({
     sendJson: (request) => (sessionManager.currentSession?.client ?? apiClient).sendJson(request),
   });
-  const services = { adapters, apiClient, store, photoFiles: new PhotoFiles(adapters) };
+  const photoFiles: PhotoFiles = new PhotoFiles(
+    adapters,
+    (reportId) => sessionManager.currentSession?.drafts.hasDraft(reportId) ?? false,
+  );
+  const services = { adapters, apiClient, store, photoFiles };
   const sessionManager = new SessionManager({
     ...services,
     clock,
