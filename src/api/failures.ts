@@ -1,7 +1,10 @@
 import type { ErrorCode, ErrorDetail } from './generatedApi';
 
-/** `network` covers every outcome that is not a response of the Floortag API. */
-export type FailureCode = ErrorCode | 'network';
+/**
+ * `network` covers every request that ends without a response of the Floortag API.
+ * `photo_missing` is an upload that cannot start, because its local file does not exist.
+ */
+export type FailureCode = ErrorCode | 'network' | 'photo_missing';
 
 export interface ApiFailure {
   code: FailureCode;
@@ -12,6 +15,7 @@ export const NETWORK_FAILURE: ApiFailure = { code: 'network', details: [] };
 
 const MESSAGE_BY_FAILURE_CODE: Record<FailureCode, string> = {
   network: 'Could not reach the server',
+  photo_missing: 'A photo could not be sent: it is no longer on this phone',
   validation_failed: 'The server did not accept a value',
   invalid_transition: 'This status change is not allowed',
   unauthenticated: 'Your session has ended',

@@ -3,9 +3,12 @@ import { replaceContent, type LocalReport, type ReportContent } from '../domain/
 import type { OutboxItem, OutboxRecord } from './records';
 import { isItemFailed, isItemRejected } from './retryPolicy';
 
-/** A report or photo is never dismissed: it leaves the phone by being sent or deleted. */
+/** A report or a photo file is never dismissed: it leaves the phone by being sent or deleted. */
 export function isDismissible(item: OutboxItem): boolean {
-  return isItemRejected(item) && item.kind !== 'report' && item.kind !== 'photo';
+  if (item.kind === 'photo') {
+    return item.lastError === 'photo_missing';
+  }
+  return isItemRejected(item) && item.kind !== 'report';
 }
 
 export interface RecordFailure {
@@ -25,22 +28,28 @@ export function findRejectedEditContent(
   return rejectedEdits?.at(-1)?.content;
 }
 
+/** Whether the report's history has the edit, status change or comment with `itemId`. */
+export function hasHistoryEntry(report: LocalReport, itemId: string): boolean {
+  return [report.edits, report.statusChanges, report.comments].some((entries) =>
+    entries.some(({ id }) => id === itemId),
+  );
+}
+
 /** After a lost response, the server's copy of the report already includes a queued item. */
 export function listUnappliedItems(report: LocalReport, items: OutboxItem[]): OutboxItem[] {
-  const appliedIds = [...report.edits, ...report.statusChanges, ...report.comments].map(
-    ({ id }) => id,
-  );
-  return items.filter((item) => !appliedIds.includes(item.id));
+  return items.filter((item) => !hasHistoryEntry(report, item.id));
 }
 
 /** Returns `report` as it will be once the server accepts the queued edits and status changes. */
 export function applyQueuedChanges(report: LocalReport, items: OutboxItem[]): LocalReport {
+  const isPending = (item: OutboxItem): boolean =>
+    !isItemRejected(item) && !hasHistoryEntry(report, item.id);
   let result = report;
-  for (const item of listUnappliedItems(report, items)) {
-    if (item.kind === 'edit' && !isItemRejected(item)) {
+  for (const item of items) {
+    if (item.kind === 'edit' && isPending(item)) {
       result = { ...replaceContent(result, item.content), revision: item.baseRevision + 1 };
     }
-    if (item.kind === 'status' && !isItemRejected(item)) {
+    if (item.kind === 'status' && isPending(item)) {
       result = { ...result, status: item.to, revision: item.baseRevision + 1 };
     }
   }

@@ -13,6 +13,7 @@ import type { SessionClient } from '../api/SessionClient';
 import type { LocalReport } from '../domain/report';
 import type { PhotoStorage } from '../services/adapters';
 import type { OutboxItem } from './records';
+import { hasHistoryEntry } from './recordState';
 import type { SendOutcome } from './sendOutcomes';
 
 export interface SendRequest {
@@ -89,9 +90,13 @@ function interpretResult({ report, item }: SendRequest, result: ApiResult): Send
     case 'comment':
       return isResource<Comment>(data, item.id) ? { comment: data } : unacknowledged;
     case 'report':
+      return isResource<Report>(data, item.id) ? { report: data } : unacknowledged;
     case 'edit':
     case 'status':
-      return isResource<Report>(data, report.id) ? { report: data } : unacknowledged;
+      // A redirect can turn the request into a GET, which also returns the report.
+      return isResource<Report>(data, report.id) && hasHistoryEntry(data, item.id)
+        ? { report: data }
+        : unacknowledged;
   }
 }
 
@@ -99,9 +104,18 @@ export function createOutboxTransport(
   client: SessionClient,
   photoStorage: PhotoStorage,
 ): OutboxTransport {
-  function sendRequest({ report, item, sentAt, onProgress }: SendRequest): Promise<ApiResult> {
+  async function sendRequest({
+    report,
+    item,
+    sentAt,
+    onProgress,
+  }: SendRequest): Promise<ApiResult> {
     if (item.kind !== 'photo') {
       return client.sendJson(buildJsonRequest(report, item, sentAt));
+    }
+    // The native upload reports a missing file as it does a network error, which is retried.
+    if (!(await photoStorage.hasPhoto(report.id, item.id))) {
+      return { error: { code: 'photo_missing', details: [] } };
     }
     return client.uploadJpeg(photoStorage.getPhotoUri(report.id, item.id), {
       url: `/reports/${report.id}/photos/${item.id}`,
