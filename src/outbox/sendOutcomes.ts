@@ -41,6 +41,10 @@ export function isStatusConflict(item: OutboxItem, code: FailureCode): boolean {
   return item.kind === 'status' && (code === 'report_changed' || code === 'invalid_transition');
 }
 
+function hasBaseRevision({ kind }: OutboxItem): boolean {
+  return kind === 'edit' || kind === 'status';
+}
+
 function applyRejection(
   record: OutboxRecord,
   item: OutboxItem,
@@ -49,9 +53,9 @@ function applyRejection(
   if (isStatusConflict(item, lastError)) {
     return removeItems(record, ({ kind }) => kind === 'status');
   }
-  if (item.kind === 'edit' || item.kind === 'status') {
+  if (hasBaseRevision(item)) {
     // Each later baseRevision counts this item, and could match someone else's change instead.
-    return updateItems(record, ({ kind }) => kind === item.kind, { lastError });
+    return updateItems(record, hasBaseRevision, { lastError });
   }
   const rejected = updateItems(record, ({ id }) => id === item.id, { lastError });
   if (item.kind === 'delete') {

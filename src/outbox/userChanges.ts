@@ -44,7 +44,8 @@ export function applyEdit(
   { id, queuedAt, editedReport, content }: Edit,
 ): OutboxRecord {
   if (isNeverAttempted(record) || isRejectedAsInvalid(record)) {
-    return createReportRecord(replaceContent(record.report, content));
+    const reviewItems = record.items.filter(({ kind }) => kind === 'comment' || kind === 'status');
+    return appendItems(createReportRecord(replaceContent(record.report, content)), reviewItems);
   }
 
   const knownPhotoIds = [...listPhotoIds(editedReport.values), ...record.localPhotoIds];
