@@ -1,7 +1,7 @@
 import type { FailureCode } from '../api/failures';
 import type { NetworkMonitor } from '../services/adapters';
 import { getTimestamp, type Clock } from './clock';
-import { updateItems, type OutboxItem, type OutboxRecord } from './records';
+import { markAttempted, type OutboxItem } from './records';
 import type { RecordStore } from './RecordStore';
 import {
   computeRemainingBackoffMs,
@@ -39,18 +39,12 @@ export interface ProcessorDependencies {
   listener: ProcessorListener;
 }
 
-function markAttempted(record: OutboxRecord, itemId: string): OutboxRecord {
-  const isFirstAttempt = (item: OutboxItem): boolean => item.id === itemId && !item.isAttempted;
-  return record.items.some(isFirstAttempt)
-    ? updateItems(record, isFirstAttempt, { isAttempted: true })
-    : record;
-}
-
 /** Sends the due outbox items, one request at a time. */
 export class OutboxProcessor {
   private readonly waitingTriggers = new Set<SyncTrigger>();
   private currentRun: Promise<void> | null = null;
   private cancelBackoffTimer?: () => void;
+  private isConnected = true;
   private isStopped = false;
 
   constructor(private readonly dependencies: ProcessorDependencies) {}
@@ -60,6 +54,10 @@ export class OutboxProcessor {
     this.waitingTriggers.add(trigger);
     this.currentRun ??= this.runPasses();
     return this.currentRun;
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.currentRun;
   }
 
   stop(): void {
@@ -87,12 +85,14 @@ export class OutboxProcessor {
 
   private async runPass(triggers: ReadonlySet<SyncTrigger>): Promise<'finished' | 'interrupted'> {
     const { records, network, clock } = this.dependencies;
-    const isConnected = await network.checkConnection();
-    if (!isConnected && !triggers.has('manual')) {
+    this.isConnected = await network.checkConnection();
+    const canSend = (): boolean => this.isConnected || triggers.has('manual');
+    if (!canSend()) {
       return 'finished';
     }
     const startedAtMs = clock.getTimeMs();
-    const isDue = (item: OutboxItem): boolean => isItemDue(item, triggers, clock.getTimeMs());
+    const isDue = (item: OutboxItem): boolean =>
+      canSend() && isItemDue(item, triggers, clock.getTimeMs());
 
     for (const { report } of records.listRecords()) {
       await this.sendRowItems(report.id, isDue);
@@ -139,7 +139,7 @@ export class OutboxProcessor {
   }
 
   private async attemptItem(reportId: string, itemId: string): Promise<void> {
-    const { records, transport, clock, listener } = this.dependencies;
+    const { records, transport, network, clock, listener } = this.dependencies;
     // The server may commit a request whose response is lost, so the attempt is stored first.
     const record = await records.updateRecord(
       reportId,
@@ -167,6 +167,7 @@ export class OutboxProcessor {
     );
     if ('failureCode' in outcome) {
       listener.onItemFailed(item, outcome.failureCode);
+      this.isConnected = await network.checkConnection();
     } else {
       listener.onItemAcknowledged();
     }

@@ -69,6 +69,14 @@ export function updateItems(
   return { ...record, items };
 }
 
+/** Returns `record` itself for a replay, which then needs no write. */
+export function markAttempted(record: OutboxRecord, itemId: string): OutboxRecord {
+  const isFirstAttempt = (item: OutboxItem): boolean => item.id === itemId && !item.isAttempted;
+  return record.items.some(isFirstAttempt)
+    ? updateItems(record, isFirstAttempt, { isAttempted: true })
+    : record;
+}
+
 export function removeItems(
   record: OutboxRecord,
   matches: (item: OutboxItem) => boolean,
