@@ -46,6 +46,7 @@ export class UserSession {
   private readonly records: RecordStore;
   private stopFunctions: (() => void | Promise<void>)[] = [];
   private isDeactivated = false;
+  private hasRunChangedReports = false;
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -144,7 +145,7 @@ export class UserSession {
   private handleItemAcknowledged(): void {
     const { store, clock } = this.dependencies;
     store.dispatch(itemAcknowledged(clock.getTimeMs()));
-    this.invalidateReports();
+    this.hasRunChangedReports = true;
   }
 
   private handleItemFailed(item: OutboxItem, code: FailureCode): void {
@@ -168,6 +169,11 @@ export class UserSession {
   }
 
   private handleRunFinished(): void {
+    // Once per run, because each invalidation downloads the open lists again.
+    if (this.hasRunChangedReports) {
+      this.hasRunChangedReports = false;
+      this.invalidateReports();
+    }
     if (this.isDeactivated && this.records.listRecords().flatMap(listSendableItems).length === 0) {
       this.onForcedSignOut('deactivated');
     }
