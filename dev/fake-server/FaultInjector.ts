@@ -92,6 +92,17 @@ export class FaultInjector {
     }, filter);
   }
 
+  /**
+   * Closes the connection of matching requests, as the client's timeout does, and commits them when
+   * the returned function is called.
+   */
+  deferRequests(filter?: RequestFilter): () => void {
+    return this.addHold((response, next, hold) => {
+      response.destroy();
+      hold(next);
+    }, filter);
+  }
+
   /** Requests that are already held stay held. */
   clearFaults(): void {
     this.rules.clear();

@@ -10,6 +10,7 @@ export class AppProcess {
   readonly runtime: Runtime;
   /** Called just before and just after each write to storage. It may call `terminate`. */
   onWriteBoundary?: () => void;
+  private readonly requests: Promise<unknown>[] = [];
   private readonly lifetime = new AbortController();
   readonly termination = new Promise<void>((resolve) => this.onTerminated(resolve));
 
@@ -22,8 +23,8 @@ export class AppProcess {
     };
     this.runtime = createRuntime(processAdapters, apiUrl, clock);
     const { apiClient } = this.runtime;
-    apiClient.sendJson = this.guardCall(apiClient.sendJson.bind(apiClient));
-    apiClient.uploadJpeg = this.guardCall(apiClient.uploadJpeg.bind(apiClient));
+    apiClient.sendJson = this.guardRequest(apiClient.sendJson.bind(apiClient));
+    apiClient.uploadJpeg = this.guardRequest(apiClient.uploadJpeg.bind(apiClient));
   }
 
   get isTerminated() {
@@ -39,6 +40,19 @@ export class AppProcess {
     // These two only release the timers and subscriptions that a real process would lose.
     void this.runtime.sessionManager.currentSession?.stop();
     this.runtime.store.dispatch(api.util.resetApiState());
+  }
+
+  /** A request that started before `terminate` still reaches the server. */
+  async waitForResponses() {
+    await Promise.all(this.requests);
+  }
+
+  private guardRequest(send) {
+    return this.guardCall((...parameters) => {
+      const request = send(...parameters);
+      this.requests.push(request);
+      return request;
+    });
   }
 
   /** The code that awaits the returned function is never resumed in a terminated process. */

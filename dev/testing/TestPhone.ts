@@ -115,13 +115,8 @@ export abstract class TestPhone {
     return createLocalReport(newReport, getTimestamp(this.clock));
   }
 
-  protected abstract launchApp(): Promise<void>;
-
-  private createProcess() {
-    return new AppProcess(this.adapters, this.server.url, this.clock);
-  }
-
-  private async storeSession(accountName: AccountName) {
+  /** Signs the user in for the next launch, without a request. */
+  async storeSession(accountName: AccountName) {
     const { sessions, seed, database } = this.server;
     const { user, ...tokens } = sessions.createSession(seed.users[accountName]);
     await saveCacheEntry(
@@ -131,5 +126,11 @@ export abstract class TestPhone {
       buildBootstrap(database, user),
     );
     await saveSession(this.adapters, { ...tokens, userId: user.id });
+  }
+
+  protected abstract launchApp(): Promise<void>;
+
+  private createProcess() {
+    return new AppProcess(this.adapters, this.server.url, this.clock);
   }
 }
