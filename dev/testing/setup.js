@@ -12,6 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('react-native-reanimated', () => require('./fakeReanimated'));
+jest.mock('react-native-sortables', () => require('./fakeSortables'));
+jest.mock('react-native-zoom-toolkit', () => require('./fakeZoomToolkit'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
