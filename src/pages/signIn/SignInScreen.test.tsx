@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import testAccounts from '../../../dev/test-accounts.json';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { fillInput, pressButton } from '../../../dev/testing/steps';
 
 const { operator, reviewer } = testAccounts.users;
 
 async function submitSignIn(email, password = testAccounts.password) {
-  await userEvent.paste(screen.getByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillInput('Email', email);
+  await fillInput('Password', password);
+  await pressButton('Sign in');
 }
 
 it('opens Home for an operator', async () => {
@@ -80,4 +81,40 @@ it('says how many reports wait after the session has ended', async () => {
       'Your session has ended. 2 reports wait on this phone until Sam Okoro signs in again.',
     ),
   ).toBeOnTheScreen();
+});
+
+describe('Forgot password', () => {
+  async function requestLink(email) {
+    await fillInput('Email', email);
+    await pressButton('Forgot password?');
+    await pressButton('Send the link');
+  }
+
+  it('requests a link for the email typed on Sign-in', async () => {
+    const { server } = await renderApp();
+
+    await requestLink(operator.email);
+
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen();
+    expect(server.listRequests()).toMatchObject([
+      { requestLine: 'POST /auth/forgot-password', body: { email: operator.email } },
+    ]);
+  });
+
+  it('rejects a malformed email', async () => {
+    await renderApp();
+
+    await requestLink('sam@');
+
+    expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it('asks for a connection when the server is unreachable', async () => {
+    const { server } = await renderApp();
+    server.faults.addFault('offline');
+
+    await requestLink(operator.email);
+
+    expect(await screen.findByText(/^Connection needed/)).toBeOnTheScreen();
+  });
 });
