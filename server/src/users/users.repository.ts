@@ -141,6 +141,15 @@ export async function replaceSiteAssignments(
     .execute();
 }
 
+/** Adds an ended assignment for each site of the user's company that the user was never assigned. */
+export async function insertPastSiteAssignments(database: Database, user: User): Promise<void> {
+  await sql`
+    insert into site_assignments (user_id, site_id, unassigned_at)
+    select ${user.id}, id, now() from sites where company_id = ${user.companyId}
+    on conflict do nothing
+  `.execute(database);
+}
+
 export async function lockUser(transaction: Database, userId: string): Promise<void> {
   await transaction
     .selectFrom('users')

@@ -11,6 +11,7 @@ import { lockCompany } from './companies.repository.js';
 import {
   findUser,
   hasActiveAdmin,
+  insertPastSiteAssignments,
   listCompanyUsers,
   replaceSiteAssignments,
   saveUser,
@@ -60,6 +61,10 @@ export function updateUser(
       throw new ValidationError([
         { path: active ? 'role' : 'active', code: 'last_admin', message },
       ]);
+    }
+    if (user.role === 'admin' && role !== 'admin') {
+      // The admin had every site, and may still have unsent reports for any of them.
+      await insertPastSiteAssignments(transaction, user);
     }
     if (changes.siteIds) {
       await assignSites(transaction, companyId, userId, changes.siteIds);

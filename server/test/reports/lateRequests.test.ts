@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '../../src/time.js';
-import { createTestField } from '../support/factories.js';
+import { patchUser } from '../support/accountRequests.js';
+import { createTestField, createTestSite, createTestUser } from '../support/factories.js';
 import {
   createModuleFixture,
   createReportFixture,
   createTestJpeg,
   createTestReport,
   fetchReport,
+  listReportIds,
   patchReport,
   postComment,
   postStatus,
@@ -53,6 +55,39 @@ describe.each([
     const response = await sendRequest(fixture);
 
     expect(response.status).toBe(expectedStatus);
+  });
+});
+
+describe('after an admin was demoted', () => {
+  async function demoteAdmin({ company, admin }) {
+    const otherAdmin = await createTestUser(company, { role: 'admin' });
+    await patchUser(otherAdmin, admin, { role: 'reviewer' }).expect(200);
+  }
+
+  it('accepts a queued report for a site that the admin had through that role', async () => {
+    const fixture = await createModuleFixture();
+    await demoteAdmin(fixture);
+
+    const response = await putReport(fixture.admin, fixture);
+
+    expect(response.status).toBe(201);
+  });
+
+  it('returns 404 for a site that was created later', async () => {
+    const { company, admin, module } = await createModuleFixture();
+    await demoteAdmin({ company, admin });
+
+    const response = await putReport(admin, { module, site: await createTestSite(company) });
+
+    expect(response.status).toBe(404);
+  });
+
+  it('lists no reports of the former sites', async () => {
+    const fixture = await createReportFixture();
+
+    await demoteAdmin(fixture);
+
+    expect(await listReportIds(fixture.admin)).toEqual([]);
   });
 });
 
