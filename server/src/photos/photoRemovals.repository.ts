@@ -14,6 +14,18 @@ export async function schedulePhotoRemovals(
   }
 }
 
+export async function reschedulePhotoRemovals(
+  database: Database,
+  reportId: string,
+  dueAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('photoRemovals')
+    .set({ dueAt })
+    .where('reportId', '=', reportId)
+    .execute();
+}
+
 export async function cancelPhotoRemovals(
   database: Database,
   reportId: string,

@@ -1,9 +1,13 @@
+import type { Database } from '../database/connection.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError, NotFoundError } from '../http/errors.js';
-import { cancelPhotoRemovals, schedulePhotoRemovals } from '../photos/photoRemovals.repository.js';
+import {
+  cancelPhotoRemovals,
+  reschedulePhotoRemovals,
+  schedulePhotoRemovals,
+} from '../photos/photoRemovals.repository.js';
 import { computeExpiry, DAY_MS } from '../time.js';
 import type { User } from '../users/users.schemas.js';
-import type { Database } from '../database/connection.js';
 import { assertCurrentRevision, requireAuthorship } from './reportAccess.js';
 import { buildContentColumns } from './reportContent.js';
 import type { EditReportRequest } from './reportRequests.schemas.js';
@@ -34,7 +38,8 @@ async function applyEdit(
   report: LockedReport,
   edit: EditReportRequest,
 ): Promise<void> {
-  const defaultLabelValues = edit.reference === report.reference ? report.labelValues : {};
+  const isSameReference = (edit.reference || null) === report.reference;
+  const defaultLabelValues = isSameReference ? report.labelValues : {};
   const columns = buildContentColumns(await getReportFields(transaction, report), {
     ...edit,
     labelValues: edit.labelValues ?? defaultLabelValues,
@@ -69,6 +74,14 @@ export function editReport(
   });
 }
 
+async function applyDelete(transaction: Database, report: LockedReport): Promise<void> {
+  const dueAt = new Date();
+  await deleteReportRow(transaction, report.id);
+  // No edit can list a dropped photo again, so its retention ends too.
+  await reschedulePhotoRemovals(transaction, report.id, dueAt);
+  await schedulePhotoRemovals(transaction, report.id, report.photoIds, dueAt);
+}
+
 export function deleteReport(
   { database }: Dependencies,
   caller: User,
@@ -82,8 +95,7 @@ export function deleteReport(
         throw new NotFoundError('report', reportId);
       }
       assertOpen(report);
-      await deleteReportRow(transaction, reportId);
-      await schedulePhotoRemovals(transaction, reportId, report.photoIds, new Date());
+      await applyDelete(transaction, report);
     }
     await insertTombstone(transaction, {
       reportId,

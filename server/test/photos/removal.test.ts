@@ -93,6 +93,15 @@ describe('removeDeletedPhotoFiles', () => {
     expect(await listReportFiles(report)).toEqual([]);
   });
 
+  it('removes a dropped photo within its retention once the report is deleted', async () => {
+    const { operator, report } = await createDroppedPhotoFixture();
+    await operator.client.delete(`/reports/${report.id}`);
+
+    await removeDeletedPhotoFiles(dependencies);
+
+    expect(await listReportFiles(report)).toEqual([]);
+  });
+
   it('keeps the files of other reports', async () => {
     const { report } = await createPhotoFixture();
     await createDroppedPhotoFixture();

@@ -55,6 +55,19 @@ describe('PATCH /reports/{id}', () => {
     expect(response.body.labelValues).toEqual(expectedLabelValues);
   });
 
+  it.each([undefined, ''])(
+    'keeps the label values when a null reference is sent as %j',
+    async (reference) => {
+      const fixture = await createModuleFixture();
+      const labelValues = { 10: 'L7' };
+      const report = await createTestReport(fixture.operator, fixture, { labelValues });
+
+      const response = await patchReport(fixture.operator, report, { reference });
+
+      expect(response.body.labelValues).toEqual(labelValues);
+    },
+  );
+
   it('returns 400 that names an invalid field', async () => {
     const { operator, report, choiceField } = await createReportFixture();
 
