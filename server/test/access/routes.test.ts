@@ -1,25 +1,15 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { ACCESS_TABLE, CALLER_NAMES } from './accessTable.js';
 import { CALLER_FACTORIES } from './callers.js';
 import { hashTables } from './hashTables.js';
 import { findOperation, operations, sendRequest } from './operations.js';
 import { buildValidRequests, createRouteFixture } from './validRequests.js';
 
-const accessCases = Object.entries(ACCESS_TABLE).flatMap(([operationId, statuses]) =>
-  CALLER_NAMES.map((callerName, index) => ({
-    operationId,
-    callerName,
-    expectedStatus: statuses[index],
-  })),
-);
-const allowedCases = accessCases.filter(({ expectedStatus }) => expectedStatus < 400);
-const refusedCases = accessCases.filter((accessCase) => !allowedCases.includes(accessCase));
-
-async function prepareRequest(operationId, callerName) {
-  const fixture = await createRouteFixture();
+/** Returns a function that sends an operation's valid request as the caller named `callerName`. */
+async function createSender(fixture, callerName) {
   const { client } = await CALLER_FACTORIES[callerName](fixture);
-  const request = buildValidRequests(fixture)[operationId];
-  return { fixture, send: () => sendRequest(client, findOperation(operationId), request) };
+  const requests = buildValidRequests(fixture);
+  return (operationId) => sendRequest(client, findOperation(operationId), requests[operationId]);
 }
 
 describe('the access table', () => {
@@ -28,25 +18,36 @@ describe('the access table', () => {
 
     expect(Object.keys(ACCESS_TABLE).sort()).toEqual(operationIds.sort());
   });
+});
 
-  it.each(allowedCases)(
-    '$operationId returns $expectedStatus to $callerName',
-    async ({ operationId, callerName, expectedStatus }) => {
-      const { send } = await prepareRequest(operationId, callerName);
+describe.each(CALLER_NAMES)('for %s', (callerName) => {
+  const cases = Object.entries(ACCESS_TABLE).map(([operationId, statuses]) => [
+    operationId,
+    statuses[CALLER_NAMES.indexOf(callerName)],
+  ]);
+  const allowedCases = cases.filter(([, expectedStatus]) => expectedStatus < 400);
+  const refusedCases = cases.filter((accessCase) => !allowedCases.includes(accessCase));
 
-      const response = await send();
+  it.each(allowedCases)('%s returns %i', async (operationId, expectedStatus) => {
+    const sendOperation = await createSender(await createRouteFixture(), callerName);
 
-      expect(response.status).toBe(expectedStatus);
-    },
-  );
+    const response = await sendOperation(operationId);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  // A refused request changes nothing, so these tests share one fixture.
+  let sendRefusedOperation;
+  beforeAll(async () => {
+    sendRefusedOperation = await createSender(await createRouteFixture(), callerName);
+  });
 
   it.each(refusedCases)(
-    '$operationId returns $expectedStatus to $callerName and changes nothing',
-    async ({ operationId, callerName, expectedStatus }) => {
-      const { send } = await prepareRequest(operationId, callerName);
+    '%s returns %i and changes nothing',
+    async (operationId, expectedStatus) => {
       const initialHashes = await hashTables();
 
-      const response = await send();
+      const response = await sendRefusedOperation(operationId);
 
       expect(response.status).toBe(expectedStatus);
       expect(await hashTables()).toEqual(initialHashes);
@@ -70,15 +71,20 @@ describe.each([
   ['listSites', ({ site }) => site.id, OUTSIDE_COMPANY],
   ['listUsers', ({ operator }) => operator.email, OUTSIDE_COMPANY],
 ])('the response of %s', (operationId, getScopedText, outsiderNames) => {
-  it("holds the company's data for its admin", async () => {
-    const { fixture, send } = await prepareRequest(operationId, 'admin');
+  let fixture;
+  beforeAll(async () => {
+    fixture = await createRouteFixture();
+  });
 
-    expect((await send()).text).toContain(getScopedText(fixture));
+  it("holds the company's data for its admin", async () => {
+    const sendOperation = await createSender(fixture, 'admin');
+
+    expect((await sendOperation(operationId)).text).toContain(getScopedText(fixture));
   });
 
   it.each(outsiderNames)('hides that data from %s', async (callerName) => {
-    const { fixture, send } = await prepareRequest(operationId, callerName);
+    const sendOperation = await createSender(fixture, callerName);
 
-    expect((await send()).text).not.toContain(getScopedText(fixture));
+    expect((await sendOperation(operationId)).text).not.toContain(getScopedText(fixture));
   });
 });

@@ -3,19 +3,18 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sql } from 'kysely';
 import supertest from 'supertest';
-import { afterAll } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/databases.js';
+import { afterAll, inject } from 'vitest';
 import { createApp } from '../../src/app.js';
 import { parseConfig } from '../../src/config.js';
-import { migrateDatabase } from '../../src/database/migrate.js';
 import { createDependencies } from '../../src/dependencies.js';
 
-// Vitest evaluates this module once per test file, so each file has its own database and server.
-const temporaryDatabase = await createTemporaryDatabase();
+// This module is evaluated once per test file, which starts with a new server and empty tables.
+const workerIndex = Number(process.env.VITEST_POOL_ID) - 1;
 
 export const environment = {
-  DATABASE_URL: temporaryDatabase.url,
+  DATABASE_URL: inject('databaseUrls')[workerIndex],
   HOST: '127.0.0.1',
   PORT: '0',
   PUBLIC_URL: 'https://floortag.example.com',
@@ -28,7 +27,10 @@ export const environment = {
 export const dependencies = createDependencies(parseConfig(environment));
 export const { database } = dependencies;
 
-await migrateDatabase(dependencies.pool);
+const tableNames = (await database.introspection.getTables())
+  .filter(({ name, isView }) => !isView && name !== 'migrations')
+  .map(({ schema, name }) => sql.id(schema, name));
+await sql`truncate ${sql.join(tableNames)}`.execute(database);
 
 export const httpServer: Server = createApp(dependencies).listen(0, environment.HOST);
 await once(httpServer, 'listening');
@@ -42,6 +44,5 @@ export function createClient(sessionToken?: string) {
 afterAll(async () => {
   httpServer.close().closeAllConnections();
   await dependencies.pool.end();
-  await temporaryDatabase.drop();
   await rm(environment.PHOTO_DIRECTORY, { recursive: true });
 });
