@@ -1,9 +1,9 @@
 import type { Field } from '../modules/fields.schemas.js';
 import { describeLabelValues, formatFieldValue } from '../reports/describeValues.js';
 import type { FieldValue } from '../reports/reportValues.schemas.js';
+import { STATUS_LABELS } from '../reports/statusLabels.js';
 import { createLocalTimeFormatter } from '../time.js';
 import type { ExportModule, ExportReport } from './exports.repository.js';
-import { STATUS_LABELS } from './statusLabels.js';
 
 /** A `date` cell is `YYYY-MM-DD`, a `dateTime` cell `YYYY-MM-DD HH:mm:ss`, and an empty cell null. */
 export type Cell = string | number | null;

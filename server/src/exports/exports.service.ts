@@ -4,20 +4,27 @@ import { getReport } from '../reports/reports.service.js';
 import { createLocalTimeFormatter } from '../time.js';
 import { getCompany } from '../users/companies.repository.js';
 import { encodeCsv } from './encodeCsv.js';
-import { assertFitsSheet, encodeXlsx } from './encodeXlsx.js';
 import type { ExportQuery } from './exports.schemas.js';
 import { openExportTable, type ExportTable } from './exportTable.js';
 import { loadPdfPhotos } from './pdf/loadPdfPhotos.js';
-import { renderReportPdf } from './pdf/renderReportPdf.js';
 import type { Download } from './streamDownload.js';
 
-function encodeTable(table: ExportTable, format: ExportQuery['format']): Download['content'] {
+// ExcelJS and PDFKit load on first use, which shortens startup and lowers peak memory.
+const importXlsxEncoder = () => import('./encodeXlsx.js');
+const importPdfRenderer = () => import('./pdf/renderReportPdf.js');
+
+async function encodeTable(
+  table: ExportTable,
+  format: ExportQuery['format'],
+): Promise<Download['content']> {
   switch (format) {
     case 'csv':
       return encodeCsv(table);
-    case 'xlsx':
+    case 'xlsx': {
+      const { assertFitsSheet, encodeXlsx } = await importXlsxEncoder();
       assertFitsSheet(table);
       return encodeXlsx(table);
+    }
   }
 }
 
@@ -33,7 +40,7 @@ export function exportReports(
     const [date] = createLocalTimeFormatter(query.timeZone).format().split(' ');
     await sendFile({
       fileName: `reports-${date}.${query.format}`,
-      content: encodeTable(table, query.format),
+      content: await encodeTable(table, query.format),
     });
   });
 }
@@ -47,6 +54,7 @@ export async function createReportPdf(
   const report = await getReport(dependencies, caller, reportId);
   const company = await getCompany(dependencies.database, report.companyId);
   const photos = await loadPdfPhotos(dependencies.config, report);
+  const { renderReportPdf } = await importPdfRenderer();
   return {
     fileName: `report-${report.reportNumber}.pdf`,
     content: renderReportPdf({ report, companyName: company.name, photos, timeZone }),

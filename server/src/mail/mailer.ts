@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config.js';
-import { ASSET_DIRECTORY, htmlTemplates, textTemplates } from '../templates.js';
+import { htmlTemplates, LOGO_PATH, textTemplates } from '../templates.js';
 import type { Email } from './email.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -12,7 +11,7 @@ const RESPONSE_TIMEOUT_MS = 30_000;
 const LOGO_ATTACHMENT = {
   cid: 'logo@floortag',
   filename: 'floortag.png',
-  content: readFileSync(path.join(ASSET_DIRECTORY, 'logo.png')),
+  content: readFileSync(LOGO_PATH),
 };
 
 export interface Mailer {

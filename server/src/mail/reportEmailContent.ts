@@ -1,7 +1,7 @@
-import { STATUS_LABELS } from '../exports/statusLabels.js';
 import { describeFieldValues, describeLabelValues } from '../reports/describeValues.js';
 import type { Report } from '../reports/reports.schemas.js';
 import type { ReportStatus } from '../reports/reportValues.schemas.js';
+import { STATUS_LABELS } from '../reports/statusLabels.js';
 import type { User } from '../users/users.schemas.js';
 import type { EmailContent, Tone } from './email.js';
 

@@ -1,5 +1,5 @@
-import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
+import { FONT_WEIGHTS, getFontPath } from '../../fonts.js';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -9,6 +9,7 @@ export const COLORS = {
   border: '#E7E3DE',
   fill: '#F4F3F1',
   accent: '#F58220',
+  accentFill: '#FDEEDF',
 };
 
 /** Lengths are in points. */
@@ -23,6 +24,7 @@ const MAX_UNSPLIT_HEIGHT = 240;
 
 const TEXT_STYLES = {
   title: { weight: '700Bold', size: 22, color: COLORS.text },
+  reference: { weight: '700Bold', size: 17, color: COLORS.text },
   heading: { weight: '700Bold', size: 13, color: COLORS.text },
   body: { weight: '400Regular', size: 10, color: COLORS.text },
   label: { weight: '400Regular', size: 10, color: COLORS.secondaryText },
@@ -38,9 +40,8 @@ export function createPdf(info: PDFKit.DocumentInfo): Pdf {
   const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: BOTTOM_MARGIN };
   const pdf = new PDFDocument({ size: 'A4', margins, info, bufferPages: true });
   // The standard PDF fonts lack Greek, Cyrillic and many accented letters.
-  for (const { weight } of Object.values(TEXT_STYLES)) {
-    const fontSpecifier = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
-    pdf.registerFont(weight, createRequire(import.meta.url).resolve(fontSpecifier));
+  for (const weight of FONT_WEIGHTS) {
+    pdf.registerFont(weight, getFontPath(weight));
   }
   return pdf;
 }
@@ -69,9 +70,18 @@ export function drawHeading(pdf: Pdf, heading: string, contentHeight: number): v
   pdf.y = top + HEADING_HEIGHT;
 }
 
-/** Fonts have no glyph for control characters, such as the separator in a GS1 barcode. */
-function replaceControlCharacters(text: string): string {
-  return text.replace(/(?!\n)\p{Control}/gu, ' ');
+/** Draws text that a user typed or scanned. */
+export function drawValue(
+  pdf: Pdf,
+  text: string,
+  left: number,
+  top: number,
+  options: PDFKit.Mixins.TextOptions,
+): void {
+  // Fonts have no glyph for control characters, such as the separator in a GS1 barcode.
+  const printableText = text.replace(/(?!\n)\p{Control}/gu, ' ');
+  // Inter's contextual alternates would print the lot number 12x34 with a multiplication sign.
+  pdf.text(printableText, left, top, { ...options, features: { calt: false } });
 }
 
 const LABEL_OPTIONS = { width: LABEL_WIDTH - 2 * ROW_PADDING, lineGap: 1 };
@@ -88,10 +98,7 @@ function drawRow(pdf: Pdf, row: Row): void {
   const top = pdf.y + ROW_PADDING;
   setTextStyle(pdf, 'label').text(row.label, MARGIN, top, LABEL_OPTIONS);
   const { page: labelPage, y: labelBottom } = pdf;
-  const text = replaceControlCharacters(row.text);
-  // Inter's contextual alternates would print the lot number 12x34 with a multiplication sign.
-  const options = { ...VALUE_OPTIONS, features: { calt: false } };
-  setTextStyle(pdf, 'body').text(text, MARGIN + LABEL_WIDTH, top, options);
+  drawValue(setTextStyle(pdf, 'body'), row.text, MARGIN + LABEL_WIDTH, top, VALUE_OPTIONS);
   // A value with many line breaks continues on later pages.
   pdf.y = (pdf.page === labelPage ? Math.max(labelBottom, pdf.y) : pdf.y) + ROW_PADDING;
   drawRule(pdf, COLORS.border, 0.5);

@@ -1,15 +1,12 @@
-import path from 'node:path';
 import { describeFieldValues, describeLabelValues } from '../../reports/describeValues.js';
 import type { Report } from '../../reports/reports.schemas.js';
-import { ASSET_DIRECTORY } from '../../templates.js';
-import { STATUS_LABELS } from '../statusLabels.js';
+import { STATUS_LABELS } from '../../reports/statusLabels.js';
+import { drawHeader } from './drawHeader.js';
 import { drawPhotos } from './drawPhotos.js';
 import type { PdfPhoto } from './loadPdfPhotos.js';
 import {
-  COLORS,
   CONTENT_WIDTH,
   createPdf,
-  drawRule,
   drawSection,
   MARGIN,
   setTextStyle,
@@ -17,25 +14,11 @@ import {
   type Row,
 } from './pdfLayout.js';
 
-const LOGO_PATH = path.join(ASSET_DIRECTORY, 'logo.png');
-const LOGO_SIZE = 42;
-const HEADER_GAP = 14;
-
 interface ReportPdfInput {
   report: Report;
   companyName: string;
   photos: PdfPhoto[];
   timeZone: string;
-}
-
-function drawHeader(pdf: Pdf, { report, companyName }: ReportPdfInput): void {
-  const options = { width: CONTENT_WIDTH - LOGO_SIZE - HEADER_GAP };
-  const subtitle = `${companyName} · Incident report #${report.reportNumber}`;
-  pdf.image(LOGO_PATH, MARGIN + CONTENT_WIDTH - LOGO_SIZE, MARGIN, { width: LOGO_SIZE });
-  setTextStyle(pdf, 'label').text(subtitle, MARGIN, MARGIN, options).moveDown(0.25);
-  setTextStyle(pdf, 'title').text(report.moduleName, options);
-  pdf.y += HEADER_GAP;
-  drawRule(pdf, COLORS.accent, 2);
 }
 
 function drawFooters(pdf: Pdf, text: string): void {
@@ -53,7 +36,6 @@ function drawFooters(pdf: Pdf, text: string): void {
 function listSummaryRows(report: Report, formatter: Intl.DateTimeFormat): Row[] {
   const clockNote = report.clockMismatch ? ' (time received; the phone’s clock was wrong)' : '';
   return [
-    { label: 'Reference', text: report.reference ?? 'None' },
     { label: 'Site', text: report.siteName },
     { label: 'Reported', text: `${formatter.format(report.reportedAt)}${clockNote}` },
     { label: 'Reported by', text: report.authorName },
@@ -87,7 +69,7 @@ export function renderReportPdf(input: ReportPdfInput): Pdf {
   const title = `Report #${report.reportNumber}`;
   const pdf = createPdf({ Title: `${title}: ${report.moduleName}`, Author: companyName });
 
-  drawHeader(pdf, input);
+  drawHeader(pdf, report, companyName);
   drawSection(pdf, 'Summary', listSummaryRows(report, formatter));
   drawSection(pdf, 'Details', describeFieldValues(report));
   drawPhotos(pdf, photos);
