@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/connection.js';
+import { PREPARED } from '../database/preparedStatements.js';
 import type { Tables } from '../database/tables.js';
 import type { Caller } from '../http/authenticate.js';
 import { USER_COLUMNS } from '../users/users.repository.js';
@@ -34,6 +35,7 @@ export function findCallerBySessionToken(
     .select([...USER_COLUMNS, 'sessionTokens.sessionId'])
     .where('sessionTokens.tokenHash', '=', tokenHash)
     .where('sessionTokens.expiresAt', '>', new Date())
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
