@@ -18,7 +18,7 @@ module.exports = defineConfig([
   { rules: { 'no-nested-ternary': 'error', 'no-empty': 'error' } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*', 'e2e/**', 'dev/testing/**'],
+    ignores: ['**/*.test.*', 'e2e/**', 'dev/testing/**', 'dev/bench/**'],
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-empty-object-type': [

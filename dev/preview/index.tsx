@@ -7,11 +7,17 @@ import { createBrowserAdapters } from '../adapters/browser/browserAdapters';
 // The bottom sheet calls this when an input loses focus, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
-// A browser scrolls the whole page to an input that takes focus while its sheet is still opening.
-const focusElement = HTMLElement.prototype.focus;
-HTMLElement.prototype.focus = function focusWithoutScrolling() {
-  focusElement.call(this, { preventScroll: true });
-};
+// To reveal a focused element, a browser also scrolls views that clip their content. A phone does not.
+addEventListener(
+  'scroll',
+  ({ target }) => {
+    const element = target instanceof Element ? target : document.documentElement;
+    if (!/auto|scroll/.test(getComputedStyle(element).overflow) && !element.matches('input')) {
+      Element.prototype.scrollTo.call(element, 0, 0);
+    }
+  },
+  { capture: true },
+);
 
 void createBrowserAdapters().then((adapters) => {
   // The end-to-end tests store their server's address, so that one build serves any port.

@@ -35,7 +35,7 @@ export function AppText({
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
-        { flexShrink: 1, color: color ?? getTextColor(theme, tone) },
+        { flexShrink: 1, maxWidth: '100%', color: color ?? getTextColor(theme, tone) },
         isCentered && { textAlign: 'center' },
         style,
       ]}

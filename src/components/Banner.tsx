@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeFailure, hasFailureCode } from '../api/failures';
 import { formatRecentTime } from '../domain/dates';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ToneName } from '../theme/themes';
 import { RADIUS, SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -25,10 +26,11 @@ export function Banner({
   icon = InfoCircle,
   action,
 }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: useTheme().tones[tone].fill }]}>
       <Icon icon={icon} tone={tone} size={20} isBold />
-      <AppText role="alert" aria-live="polite" variant="label" tone={tone} style={styles.message}>
+      <AppText role="alert" variant="label" tone={tone} style={styles.message}>
         {message}
       </AppText>
       {action && (

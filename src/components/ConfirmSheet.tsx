@@ -9,6 +9,8 @@ interface ConfirmSheetProps extends PropsWithChildren {
   title: string;
   /** Names what will be lost. */
   message: string;
+  /** Shown below the message, such as the reason for a failure. */
+  banner?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
   isBusy?: boolean;
@@ -20,6 +22,7 @@ interface ConfirmSheetProps extends PropsWithChildren {
 export function ConfirmSheet({
   title,
   message,
+  banner,
   confirmLabel,
   cancelLabel = 'Cancel',
   isBusy,
@@ -34,6 +37,7 @@ export function ConfirmSheet({
       onClose={onCancel}
     >
       <AppText tone="secondary">{message}</AppText>
+      {banner}
       <Button label={cancelLabel} variant="neutral" onPress={onCancel} />
       {children}
       <Button label={confirmLabel} variant="destructive" isBusy={isBusy} onPress={onConfirm} />

@@ -1,6 +1,7 @@
 import InfoCircle from 'iconsax-react-nativejs/dist/cjs/InfoCircle';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -8,13 +9,14 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <Row gap={6}>
       <Icon icon={InfoCircle} tone="red" size={16} isBold />
-      <AppText role="alert" aria-live="polite" variant="label" tone="red">
+      <AppText role="alert" variant="label" tone="red">
         {message}
       </AppText>
     </Row>

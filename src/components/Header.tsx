@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/cjs/ArrowLeft2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -39,6 +40,7 @@ export function TabHeader({ title, subtitle, trailing }: HeaderProps): ReactNode
 
 export function StackHeader({ title, subtitle, trailing }: HeaderProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row style={styles.header}>
       <IconButton label="Back" icon={ArrowLeft2} onPress={navigation.goBack} />
@@ -48,6 +50,7 @@ export function StackHeader({ title, subtitle, trailing }: HeaderProps): ReactNo
           variant="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={isNarrow && styles.narrowTitle}
         >
           {title}
         </AppText>
@@ -74,5 +77,6 @@ export function SectionTitle({ title }: { title: string }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.gap },
+  narrowTitle: { fontSize: 19, lineHeight: 23 },
   sectionTitle: { paddingLeft: 4, marginTop: 4, marginBottom: -4 },
 });

@@ -43,16 +43,16 @@ export const DEFAULT_MODULE_ICON: ModuleIconEntry = {
 };
 
 export const MODULE_ICONS: ModuleIconEntry[] = [
-  { key: 'damaged-box', name: 'Damaged box', icon: BoxRemove, tone: 'orange' },
+  { key: 'damaged-box', name: 'Damage', icon: BoxRemove, tone: 'orange' },
   { key: 'picking', name: 'Pick list', icon: ClipboardClose, tone: 'blue' },
   { key: 'warning', name: 'Warning', icon: Danger, tone: 'red' },
   { key: 'truck', name: 'Truck', icon: TruckFast, tone: 'violet' },
   { key: 'machine', name: 'Machine', icon: Setting2, tone: 'gray' },
   { key: 'cold', name: 'Cold', icon: CloudSnow, tone: 'teal' },
   { key: 'box', name: 'Box', icon: Box, tone: 'amber' },
-  { key: 'missing-stock', name: 'Missing stock', icon: BoxSearch, tone: 'blue' },
+  { key: 'missing-stock', name: 'Missing', icon: BoxSearch, tone: 'blue' },
   { key: 'delay', name: 'Delay', icon: BoxTime, tone: 'amber' },
-  { key: 'refused-delivery', name: 'Refused delivery', icon: TruckRemove, tone: 'red' },
+  { key: 'refused-delivery', name: 'Refusal', icon: TruckRemove, tone: 'red' },
   { key: 'container', name: 'Container', icon: Ship, tone: 'teal' },
   { key: 'return', name: 'Return', icon: RotateLeft, tone: 'violet' },
   { key: 'first-aid', name: 'First aid', icon: Health, tone: 'red' },

@@ -91,4 +91,4 @@ const useStyles = defineStyles(({ colors }) => ({
 }));
 
 /** The style of a footer button that takes the remaining width. */
-export const FOOTER_BUTTON = { flexGrow: 1 } as const;
+export const FOOTER_BUTTON = { flexGrow: 1, paddingHorizontal: SPACING.small } as const;

@@ -1,6 +1,6 @@
 import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
@@ -11,6 +11,7 @@ import { SearchBox } from './SearchBox';
 import { FieldTrigger, type SelectTriggerProps } from './SelectTrigger';
 import { SheetContext } from './SheetContext';
 import { Touchable } from './Touchable';
+import { isVoiceOverRunning, showOptionActionSheet } from './voiceOverOptions';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 const MAX_LIST_WIDTH = 420;
@@ -47,6 +48,15 @@ export function Select<Value>({
     .map((option) => ({ ...option }));
   const width = Math.min(windowSize.width - 2 * SPACING.gutter, MAX_LIST_WIDTH);
   const maxHeight = windowSize.height * 0.8;
+
+  async function openOptions(): Promise<void> {
+    Keyboard.dismiss();
+    if (await isVoiceOverRunning()) {
+      showOptionActionSheet(triggerProps.label, options, onChange);
+    } else {
+      dropdownRef.current?.open();
+    }
+  }
 
   function renderHeader(): ReactElement {
     return (
@@ -102,6 +112,7 @@ export function Select<Value>({
       search
       inverted={false}
       autoScroll={false}
+      flatListProps={{ keyboardDismissMode: 'on-drag' }}
       activeColor="transparent"
       backgroundColor={colors.scrim}
       style={styles.anchor}
@@ -112,7 +123,7 @@ export function Select<Value>({
         <Trigger
           valueText={options.find((option) => option.value === value)?.label}
           {...triggerProps}
-          onPress={() => dropdownRef.current?.open()}
+          onPress={openOptions}
         />
       )}
       renderRightIcon={() => null}

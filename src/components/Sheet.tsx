@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,11 +37,7 @@ interface SheetProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/**
- * A bottom sheet that is open while it is mounted. Its children render in a portal, one render
- * later than this component's parent, so the state of a text input belongs in a child component.
- */
-export function Sheet({ title, leading, onClose, children }: SheetProps): ReactNode {
+function PresentedSheet({ title, leading, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomInset();
@@ -99,6 +96,15 @@ export function Sheet({ title, leading, onClose, children }: SheetProps): ReactN
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its children render in a portal, one render
+ * later than this component's parent, so the state of a text input belongs in a child component.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  // The portal is above the navigator, so it would cover a screen that a link pushes.
+  return useIsFocused() && <PresentedSheet {...props} />;
 }
 
 const useStyles = defineStyles(({ colors }) => ({

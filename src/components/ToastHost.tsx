@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useBottomInset } from '../hooks/useBottomSpacing';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ToastMessage } from '../services/showToast';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
@@ -21,6 +22,7 @@ const ICON_BY_KIND = {
 
 function ToastCard({ kind, title, detail, action }: ToastMessage): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
 
   function handleAction(): void {
     Toast.hide();
@@ -40,7 +42,13 @@ function ToastCard({ kind, title, detail, action }: ToastMessage): ReactNode {
           )}
         </Column>
         {action && (
-          <Button label={action.label} variant="tinted" isCompact onPress={handleAction} />
+          <Button
+            label={action.label}
+            variant="tinted"
+            isCompact
+            style={isNarrow && styles.fullWidth}
+            onPress={handleAction}
+          />
         )}
       </Row>
     </View>
@@ -73,5 +81,6 @@ const useStyles = defineStyles(({ colors, floatingShadow, isDark }) => ({
     backgroundColor: isDark ? colors.input : colors.surface,
     boxShadow: floatingShadow,
   },
-  text: { minWidth: 56 },
+  text: { minWidth: 90 },
+  fullWidth: { width: '100%' },
 }));

@@ -2,26 +2,23 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import Scanner from 'iconsax-react-nativejs/dist/cjs/Scanner';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
 import { Touchable } from '../components/Touchable';
 import { useBottomInset } from '../hooks/useBottomSpacing';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useBootstrap } from '../services/contexts';
 import { OVERLAY_COLORS } from '../theme/themes';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
 
-/** Below this width, four tabs need part of the gutter. */
-const NARROW_SCREEN_WIDTH = 360;
-
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const paddingBottom = useBottomInset();
-  const paddingHorizontal =
-    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? SPACING.small : SPACING.gutter;
+  const paddingHorizontal = useIsNarrowScreen() ? SPACING.small : SPACING.gutter;
   const isOperator = useBootstrap().user.role === 'operator';
 
   return (

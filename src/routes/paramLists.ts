@@ -10,7 +10,8 @@ import type { ReferenceValues } from '../domain/reportForm';
 export type TabParamList = {
   Home: undefined;
   MyReports: undefined;
-  Reports: { filters: ReportFilters; shouldFocusSearch?: boolean } | undefined;
+  /** Each new `searchFocusKey` focuses the search box. */
+  Reports: { filters: ReportFilters; searchFocusKey?: string } | undefined;
   Overview: undefined;
   Emails: undefined;
   Manage: undefined;

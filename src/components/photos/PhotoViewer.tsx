@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.gutter,
   },
-  remove: { flexShrink: 1 },
+  remove: { flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -21,6 +21,8 @@ interface ReportPhotoProps {
   photo: PhotoReference;
   size: 'thumbnail' | 'card' | 'fullScreen';
   style?: StyleProp<ViewStyle>;
+  /** Replaces the placeholder of a photo that did not load. */
+  fallback?: ReactNode;
 }
 
 function usePhotoSource(
@@ -39,7 +41,7 @@ function usePhotoSource(
   }, [adapters, apiClient, sessionToken, reportId, photoId, location, isThumbnail]);
 }
 
-export function ReportPhoto({ photo, size, style }: ReportPhotoProps): ReactNode {
+export function ReportPhoto({ photo, size, style, fallback }: ReportPhotoProps): ReactNode {
   const { tones } = useTheme();
   const isConnected = useAppSelector((state) => state.device.isConnected);
   const source = usePhotoSource(photo, size === 'thumbnail');
@@ -47,6 +49,9 @@ export function ReportPhoto({ photo, size, style }: ReportPhotoProps): ReactNode
   const [failure, setFailure] = useState<{ source: ImageSource; isConnected: boolean }>();
   const hasFailed = failure?.source === source && failure.isConnected === isConnected;
 
+  if (hasFailed && fallback) {
+    return fallback;
+  }
   const isAwaited = photo.location === 'awaited';
   return (
     <View

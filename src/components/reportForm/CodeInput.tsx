@@ -1,6 +1,9 @@
 import Scanner from 'iconsax-react-nativejs/dist/cjs/Scanner';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { parseScan, type Scan } from '../../domain/barcode/parseScan';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useKeyboardScanner } from '../../hooks/useKeyboardScanner';
 import { SPACING } from '../../theme/tokens';
 import { CameraDeniedBanner } from '../camera/CameraControls';
 import { SingleCodeScanner } from '../camera/Scanner';
@@ -18,7 +21,7 @@ interface CodeInputProps extends FormFieldProps {
   onScan(scan: Scan): void;
 }
 
-/** An input for typing, the camera, and keyboard scanners, which end a code with Enter. */
+/** An input for typing, the camera, and keyboard scanners. */
 export function CodeInput({
   text,
   onChangeText,
@@ -27,13 +30,13 @@ export function CodeInput({
 }: CodeInputProps): ReactNode {
   const { label, error } = fieldProps;
   const { isOpen, isDenied, openCamera, closeCamera } = useCameraModal();
-
-  function handleEnter(enteredText: string): void {
+  const isNarrow = useIsNarrowScreen();
+  const scannerProps = useKeyboardScanner(text, (enteredText) => {
     const scan = parseScan(enteredText);
     if (scan.reference !== enteredText) {
       onScan(scan);
     }
-  }
+  });
 
   function handleCameraScan(scan: Scan): void {
     closeCamera();
@@ -44,16 +47,16 @@ export function CodeInput({
     <FormField {...fieldProps}>
       <Row gap={SPACING.small}>
         <TextBox
+          {...scannerProps}
           label={label}
           placeholder="Type or scan"
           value={text}
           isInvalid={Boolean(error)}
           autoCapitalize="none"
           autoCorrect={false}
-          submitBehavior="submit"
-          boxStyle={{ flex: 1 }}
+          boxStyle={[styles.box, isNarrow && styles.narrowBox]}
+          style={isNarrow && styles.narrowText}
           onChangeText={onChangeText}
-          onSubmitEditing={({ nativeEvent }) => handleEnter(nativeEvent.text)}
         />
         <IconButton
           label={`Scan ${label}`}
@@ -77,3 +80,10 @@ export function CodeInput({
     </FormField>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { flex: 1 },
+  // All 18 digits of a pallet number stay visible.
+  narrowBox: { paddingHorizontal: SPACING.small },
+  narrowText: { fontSize: 14 },
+});

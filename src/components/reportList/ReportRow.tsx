@@ -7,11 +7,13 @@ import { StyleSheet } from 'react-native';
 import { formatRecentTime, formatTime } from '../../domain/dates';
 import type { LocalReportSummary } from '../../domain/report';
 import { joinParts } from '../../domain/text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useAppSelector } from '../../redux/hooks';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { getWellShape } from '../IconWell';
 import { Column, Row } from '../Layout';
 import { ModuleIcon } from '../ModuleIcon';
 import { ReportPhoto } from '../photos/ReportPhoto';
@@ -21,6 +23,7 @@ import { Touchable } from '../Touchable';
 import { SyncDetails } from './SyncDetails';
 
 const THUMBNAIL_SIZE = 58;
+const NARROW_THUMBNAIL_SIZE = 40;
 
 const SYNC_BADGES = {
   pending: { label: 'Pending', tone: 'amber', icon: Clock },
@@ -28,21 +31,23 @@ const SYNC_BADGES = {
   failed: { label: 'Failed', tone: 'red', icon: Warning2 },
 } as const;
 
-function Thumbnail({ report }: { report: LocalReportSummary }): ReactNode {
+function Thumbnail({ report, size }: { report: LocalReportSummary; size: number }): ReactNode {
   const reportId = report.id;
   const localPhotoIds = useAppSelector(
     (state) => state.outbox.recordsByReportId[reportId]?.localPhotoIds,
   );
   const photoId = report.thumbnailPhotoId ?? localPhotoIds?.[0];
+  const moduleIcon = <ModuleIcon iconKey={report.moduleIcon} size={size} />;
   if (!photoId) {
-    return <ModuleIcon iconKey={report.moduleIcon} size={THUMBNAIL_SIZE} />;
+    return moduleIcon;
   }
   const location = localPhotoIds?.includes(photoId) ? 'phone' : 'server';
   return (
     <ReportPhoto
       photo={{ reportId, photoId, location }}
       size="thumbnail"
-      style={styles.thumbnail}
+      style={getWellShape(size)}
+      fallback={moduleIcon}
     />
   );
 }
@@ -55,6 +60,7 @@ interface ReportRowProps {
 
 export const ReportRow = memo(function ReportRow({ report, isOwnList }: ReportRowProps): ReactNode {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const syncStatus = useSyncStatus(report.id);
   const { id, moduleName, firstChoice, reference, reportNumber, authorName, reportedAt } = report;
 
@@ -71,10 +77,10 @@ export const ReportRow = memo(function ReportRow({ report, isOwnList }: ReportRo
         style={styles.row}
         onPress={() => navigation.navigate('ReportDetail', { reportId: id })}
       >
-        <Thumbnail report={report} />
+        <Thumbnail report={report} size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
         <Column isFlexible>
           <Row style={styles.titleRow}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant={isNarrow ? 'label' : 'bodyStrong'} numberOfLines={2}>
               {moduleName}
             </AppText>
             {isOwnList && syncBadge ? (
@@ -108,5 +114,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2, columnGap: 4 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.button },
 });

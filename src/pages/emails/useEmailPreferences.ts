@@ -3,6 +3,7 @@ import { api } from '../../api/api';
 import { describeFailure } from '../../api/failures';
 import type { Preferences, StatusEmails, SubscriptionChanges } from '../../api/generatedApi';
 import { SerialQueue } from '../../domain/SerialQueue';
+import { useAppSelector } from '../../redux/hooks';
 import { useBootstrap } from '../../services/contexts';
 import { showToast } from '../../services/showToast';
 
@@ -28,7 +29,11 @@ function applyChange(preferences: Preferences, change: PreferenceChange): Prefer
 
 /** A change shows at once. A failed one is dropped, which rolls back its toggles and no others. */
 export function useEmailPreferences(): EmailPreferences {
-  const storedPreferences = useBootstrap().preferences;
+  const bootstrap = useBootstrap();
+  // The context follows the store a frame late, when an answered change is no longer pending.
+  const storedPreferences = useAppSelector(
+    (state) => (state.cache.bootstrap ?? bootstrap).preferences,
+  );
   const [updateSubscriptions] = api.useUpdateSubscriptionsMutation();
   const [updateStatusEmails] = api.useUpdateStatusEmailsMutation();
   const [pendingChanges, setPendingChanges] = useState<PreferenceChange[]>([]);

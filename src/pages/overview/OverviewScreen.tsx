@@ -19,7 +19,7 @@ const PERIOD_OPTIONS = [7, 14, 30, 90].map((dayCount) => ({
 }));
 
 export function OverviewScreen(): ReactNode {
-  const { sites } = useBootstrap();
+  const { sites, company } = useBootstrap();
   const isWaitingForSite = useIsWaitingForSite();
   const state = useOverview();
   const { overview, error, staleDataTimeMs, refetchOverview } = state;
@@ -60,7 +60,7 @@ export function OverviewScreen(): ReactNode {
       header={
         <TabHeader
           title="Overview"
-          subtitle={sites.length > 1 ? siteFilter : sites[0]?.name}
+          subtitle={sites.length > 1 ? siteFilter : (sites[0]?.name ?? company.name)}
           trailing={periodSelect}
         />
       }

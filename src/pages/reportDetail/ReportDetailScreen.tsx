@@ -54,7 +54,7 @@ export function ReportDetailScreen({
   if (!report) {
     return (
       <Screen header={<StackHeader title="Report" />}>
-        <ScreenScrollView>{renderPlaceholder()}</ScreenScrollView>
+        <ScreenScrollView refreshControl={refreshControl}>{renderPlaceholder()}</ScreenScrollView>
       </Screen>
     );
   }

@@ -5,7 +5,7 @@ import { parseSearchTerm } from '../../domain/reportFilters';
 import type { StackScreenProps, TabParamList } from '../../routes/paramLists';
 
 /** Reads one barcode and searches all reports for it. */
-export function ScanSearchScreen({ navigation }: StackScreenProps<'ScanSearch'>): ReactNode {
+export function ScanSearchScreen({ navigation, route }: StackScreenProps<'ScanSearch'>): ReactNode {
   const isFocused = useIsFocused();
 
   function openList(params: TabParamList['Reports']): void {
@@ -18,7 +18,7 @@ export function ScanSearchScreen({ navigation }: StackScreenProps<'ScanSearch'>)
       <SingleCodeScanner
         title="Scan to find reports"
         onScan={(scan) => openList({ filters: { ref: parseSearchTerm(scan.text) } })}
-        onTypeInstead={() => openList({ filters: {}, shouldFocusSearch: true })}
+        onTypeInstead={() => openList({ filters: {}, searchFocusKey: route.key })}
         onClose={navigation.goBack}
       />
     )

@@ -7,8 +7,6 @@ const SEARCH_DEBOUNCE_MS = 250;
 export interface ReportFiltersState {
   filters: ReportFilters;
   searchText: string;
-  /** `searchText` has changed too recently to be part of `filters`. */
-  isSearchPending: boolean;
   setSearchText(text: string): void;
   /** Sets the given filters and keeps the others. */
   updateFilters(changes: Omit<ReportFilters, 'ref'>): void;
@@ -48,7 +46,6 @@ export function useReportFilters(requestedFilters: ReportFilters): ReportFilters
   return {
     filters,
     searchText,
-    isSearchPending,
     setSearchText,
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
     replaceFilters,

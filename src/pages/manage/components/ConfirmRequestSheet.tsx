@@ -36,13 +36,18 @@ export function ConfirmRequestSheet({
     }
   });
   const validationMessage = findServerError(error);
+  const banner = validationMessage ? (
+    <Banner tone="red" message={validationMessage} />
+  ) : (
+    <RequestErrorBanner error={error} />
+  );
   return (
-    <ConfirmSheet {...textProps} isBusy={isSending} onConfirm={confirmRequest} onCancel={onClose}>
-      {validationMessage ? (
-        <Banner tone="red" message={validationMessage} />
-      ) : (
-        <RequestErrorBanner error={error} />
-      )}
-    </ConfirmSheet>
+    <ConfirmSheet
+      {...textProps}
+      banner={banner}
+      isBusy={isSending}
+      onConfirm={confirmRequest}
+      onCancel={onClose}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import Profile2User from 'iconsax-react-nativejs/dist/cjs/Profile2User';
-import SearchNormal1 from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
+import SearchStatus from 'iconsax-react-nativejs/dist/cjs/SearchStatus';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { api } from '../../../api/api';
@@ -40,7 +40,7 @@ export function UsersSection({ onAdd }: SectionProps): ReactNode {
         items={users}
         emptyState={
           <EmptyState
-            icon={SearchNormal1}
+            icon={SearchStatus}
             tone="gray"
             title="No users match"
             message="Try another part of the name or email."

@@ -87,9 +87,11 @@ export function DailyChart({ days, totalCount, onOpenDay }: DailyChartProps): Re
         <AppText role="heading" variant="bodyStrong">
           {selectedIndex === null ? 'Reports per day' : dayText}
         </AppText>
-        <AppText variant="caption" tone="secondary">
-          {totalCount} in total
-        </AppText>
+        {selectedIndex === null && (
+          <AppText variant="caption" tone="secondary">
+            {totalCount} in total
+          </AppText>
+        )}
       </Row>
       <View
         accessible

@@ -11,6 +11,9 @@ import { formatNumber } from '../../../domain/numbers';
 import type { LocalReport, ReportContent } from '../../../domain/report';
 import { getDecimalSeparator } from '../../../services/deviceLocale';
 
+/** A longer value is prose, which is hard to read in bold. */
+const MAX_BOLD_LENGTH = 40;
+
 function formatValue(field: Field, value: FieldValue): string {
   if (typeof value === 'boolean') {
     return value ? 'Yes' : 'No';
@@ -56,7 +59,7 @@ export function ValuesCard({
           {index > 0 && <Divider />}
           <Row accessible style={styles.row}>
             <AppText tone="secondary">{name}</AppText>
-            <AppText variant="bodyStrong" selectable>
+            <AppText variant={text.length > MAX_BOLD_LENGTH ? 'body' : 'bodyStrong'} selectable>
               <ReferenceText reference={text} />
             </AppText>
           </Row>
