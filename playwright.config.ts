@@ -36,7 +36,7 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium') },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
     ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',

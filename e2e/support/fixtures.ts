@@ -2,9 +2,9 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { apiUrl, previewUrl } from './addresses';
 import { AppDriver } from './AppDriver';
 
-/** Messages of the browser about failed requests, and of react-native-web about its own limits. */
+/** Messages of the browser about failed requests, and of libraries' browser builds about their limits. */
 const BROWSER_MESSAGE =
-  /^Failed to load resource|`useNativeDriver` is not supported|^BackHandler is not supported/;
+  /^Failed to load resource|`useNativeDriver` is not supported|^BackHandler is not supported|^could not find scrollable ref/;
 
 async function preparePage(page: Page, warnings: string[]) {
   page.on('pageerror', (error) => warnings.push(error.stack ?? error.message));

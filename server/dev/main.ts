@@ -10,8 +10,8 @@ import { seedDatabaseIfEmpty } from './seed/seedCompanies.js';
 import { createTemporaryStorage, openDevelopmentStorage } from './storage.js';
 import { createTestRouter } from './testRoutes.js';
 
-const { temporary: isTemporary } = parseArgs({
-  options: { temporary: { type: 'boolean' } },
+const { temporary: isTemporary, unseeded: isUnseeded } = parseArgs({
+  options: { temporary: { type: 'boolean' }, unseeded: { type: 'boolean' } },
 }).values;
 
 // The listeners stay registered: npm and tsx forward a signal that the process group has already
@@ -35,7 +35,9 @@ const dependencies = createDependencies(
 );
 
 await migrateDatabase(dependencies.pool);
-await seedDatabaseIfEmpty(dependencies.database, dependencies.config);
+if (!isUnseeded) {
+  await seedDatabaseIfEmpty(dependencies.database, dependencies.config);
+}
 
 const app = express();
 app.use(cors({ exposedHeaders: '*', maxAge: 3600 }));

@@ -1,0 +1,92 @@
+import { dismissSheet, openManage } from '../support/adminSteps';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+
+test('empty company', async ({ app }) => {
+  await openManage(app, 'empty');
+  await expect(app.getByText('Set up Floortag')).toBeVisible();
+  await captureScreen(app, 'manage-setup');
+  await app.chooseOption('Users');
+  await captureScreen(app, 'manage-setup-users');
+  await app.pressButton('Invite your team');
+  await captureScreen(app, 'manage-setup-invite');
+  await dismissSheet(app, 'Invite a user');
+  await app.chooseOption('Sites');
+  await expect(app.getByText('No site yet')).toBeVisible();
+  await captureScreen(app, 'manage-setup-sites');
+  await app.pressButton('Add a site');
+  await app.getInput('Name').fill('North DC');
+  await captureScreen(app, 'manage-sites-new');
+  await app.pressButton('Add site');
+  await app.chooseOption('Modules');
+  await expect(app.getByText('1 of 3')).toBeVisible();
+  await captureScreen(app, 'manage-setup-progress');
+});
+
+test('user list and invitation', async ({ app }) => {
+  const { operator } = await openManage(app, 'modules');
+  await app.chooseOption('Users');
+  await expect(app.getByText('Ana Kovac')).toBeVisible();
+  await captureScreen(app, 'manage-users');
+  await app.getInput('Search name or email').fill('zoe');
+  await captureScreen(app, 'manage-users-no-match');
+  await app.pressButton('Show all users');
+  await app.pressButton('Invite a user');
+  await app.pressButton('Send invitation');
+  await captureScreen(app, 'manage-invite-errors');
+  await app.getInput('Name').fill('Lee Martin');
+  await app.getInput('Email').fill(operator.email.replace(/^[^.]+/, 'lee'));
+  await app.getByRole('checkbox', 'North DC').click();
+  await captureScreen(app, 'manage-invite');
+  await dismissSheet(app, 'Invite a user');
+  await expect(app.getByText('Discard your changes?')).toBeVisible();
+  await captureScreen(app, 'manage-invite-discard');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Send invitation');
+  await expect(app.getByText('Invitation sent')).toBeVisible();
+  await captureScreen(app, 'manage-invite-sent');
+  await app.pressButton('Invite another');
+  await app.setOffline(true);
+  await captureScreen(app, 'manage-invite-offline');
+});
+
+test('user detail', async ({ app }) => {
+  await openManage(app, 'modules');
+  await app.chooseOption('Users');
+  await app.pressButton(/Mara Lind/);
+  await captureScreen(app, 'manage-user');
+  await app.pressButton(/^Reset password/);
+  await expect(app.getByText('Reset link sent')).toBeVisible();
+  await captureScreen(app, 'manage-user-reset');
+  await app.pressButton('Done');
+  await app.pressButton(/^Sign out everywhere/);
+  await captureScreen(app, 'manage-user-sign-out');
+  await app.pressButton('Cancel');
+  await app.pressButton('Back');
+  await app.pressButton(/Jon Petit/);
+  await captureScreen(app, 'manage-user-deactivated');
+  await app.pressButton('Back');
+  await app.getInput('Search name or email').fill('kovac');
+  await app.pressButton(/Ana Kovac/);
+  await app.pressButton(/^Deactivate/);
+  await app.pressButton('Deactivate account');
+  await expect(app.getByText(/^The company needs one active admin/)).toBeVisible();
+  await captureScreen(app, 'manage-user-last-admin');
+});
+
+test('sites', async ({ app }) => {
+  await openManage(app, 'modules');
+  await app.chooseOption('Sites');
+  await expect(app.getByText('North DC')).toBeVisible();
+  await captureScreen(app, 'manage-sites');
+  await app.pressButton(/^South plant/);
+  await app.pressButton(/^Time zone/);
+  await captureScreen(app, 'manage-sites-time-zone');
+  await app.chooseOption('Europe/Paris');
+  await app.getInput('Name').fill('north dc');
+  await app.pressButton('Save site');
+  await expect(app.getByText('Another site has this name')).toBeVisible();
+  await captureScreen(app, 'manage-sites-edit-error');
+  await app.pressButton('Delete');
+  await captureScreen(app, 'manage-sites-delete');
+});
