@@ -1,3 +1,4 @@
+import { openSync } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { FONT_WEIGHTS, getFontPath } from '../../fonts.js';
 
@@ -22,6 +23,10 @@ const LABEL_WIDTH = 170;
 const ROW_PADDING = 6;
 const MAX_UNSPLIT_HEIGHT = 240;
 
+// The standard PDF fonts lack Greek, Cyrillic and many accented letters. Parsing a font takes
+// longer than drawing a report, so all documents share these.
+const FONTS = FONT_WEIGHTS.map((weight) => ({ weight, font: openSync(getFontPath(weight)) }));
+
 const TEXT_STYLES = {
   title: { weight: '700Bold', size: 22, color: COLORS.text },
   reference: { weight: '700Bold', size: 17, color: COLORS.text },
@@ -39,9 +44,8 @@ export interface Row {
 export function createPdf(info: PDFKit.DocumentInfo): Pdf {
   const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: BOTTOM_MARGIN };
   const pdf = new PDFDocument({ size: 'A4', margins, info, bufferPages: true });
-  // The standard PDF fonts lack Greek, Cyrillic and many accented letters.
-  for (const weight of FONT_WEIGHTS) {
-    pdf.registerFont(weight, getFontPath(weight));
+  for (const { weight, font } of FONTS) {
+    pdf.registerFont(weight, font);
   }
   return pdf;
 }

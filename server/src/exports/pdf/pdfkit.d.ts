@@ -1,4 +1,9 @@
 declare namespace PDFKit.Mixins {
+  interface PDFFont {
+    /** Adds the form that takes a parsed font. */
+    registerFont(name: string, font: ReturnType<typeof import('fontkit').openSync>): this;
+  }
+
   interface PDFText {
     /** Adds the object form of `features`, which can turn a default feature off. */
     text(
