@@ -8,12 +8,20 @@ import { watchState } from '../../src/redux/store';
 import { reportDeviceState } from '../../src/services/deviceEvents';
 import type { Draft } from '../../src/services/DraftStore';
 import { getCollectionKeyPrefix } from '../../src/services/storageKeys';
+import type { FakeServer } from '../fake-server/FakeServer';
 import type { AccountName } from '../fake-server/seed';
 import { buildContent, startTestServer, type ReportOptions } from './factories';
 import { TestPhone, type PhoneOptions } from './TestPhone';
+import { registerCleanup } from './testLifecycle';
 
 /** The app without its user interface: sessions, drafts, the outbox and the store. */
 export class HeadlessPhone extends TestPhone {
+  constructor(server: FakeServer, options: PhoneOptions) {
+    // The store defers some notifications by a frame, which must not outlive Jest's environment.
+    registerCleanup(() => new Promise(requestAnimationFrame));
+    super(server, options);
+  }
+
   getRecord(reportId: string) {
     return this.state.outbox.recordsByReportId[reportId];
   }

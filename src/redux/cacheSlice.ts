@@ -7,7 +7,7 @@ import { recordRemoved } from './outboxSlice';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 
 const MAX_CACHED_LIST_ITEMS = 200;
-const MAX_RECENT_REPORTS = 30;
+export const MAX_RECENT_REPORTS = 30;
 const MAX_DELETED_REPORT_IDS = 100;
 const MAX_CACHED_OVERVIEWS = 12;
 

@@ -13,7 +13,7 @@ import { listSendableItems } from '../outbox/sendOrder';
 import { isStatusConflict } from '../outbox/sendOutcomes';
 import { startSyncTriggers } from '../outbox/syncTriggers';
 import { createOutboxTransport } from '../outbox/transport';
-import { itemAcknowledged } from '../redux/cacheSlice';
+import { itemAcknowledged, MAX_RECENT_REPORTS } from '../redux/cacheSlice';
 import { draftsChanged } from '../redux/draftsSlice';
 import { activityChanged, recordChanged, recordRemoved } from '../redux/outboxSlice';
 import { sessionStarted, sessionTokenChanged, type SignOutNotice } from '../redux/sessionSlice';
@@ -46,7 +46,8 @@ export class UserSession {
   private readonly records: RecordStore;
   private stopFunctions: (() => void | Promise<void>)[] = [];
   private isDeactivated = false;
-  private hasRunChangedReports = false;
+  /** Acknowledgements since the report queries were last invalidated. */
+  private acknowledgementCount = 0;
 
   constructor(
     private readonly dependencies: SessionDependencies,
@@ -145,7 +146,12 @@ export class UserSession {
   private handleItemAcknowledged(): void {
     const { store, clock } = this.dependencies;
     store.dispatch(itemAcknowledged(clock.getTimeMs()));
-    this.hasRunChangedReports = true;
+    this.acknowledgementCount += 1;
+    // An invalidation downloads the open lists again. It waits for the end of the run, as long as
+    // the cache of recent reports can supply the rows that those lists lack.
+    if (this.acknowledgementCount >= MAX_RECENT_REPORTS) {
+      this.invalidateReports();
+    }
   }
 
   private handleItemFailed(item: OutboxItem, code: FailureCode): void {
@@ -169,9 +175,7 @@ export class UserSession {
   }
 
   private handleRunFinished(): void {
-    // Once per run, because each invalidation downloads the open lists again.
-    if (this.hasRunChangedReports) {
-      this.hasRunChangedReports = false;
+    if (this.acknowledgementCount > 0) {
       this.invalidateReports();
     }
     if (this.isDeactivated && this.records.listRecords().flatMap(listSendableItems).length === 0) {
@@ -180,6 +184,7 @@ export class UserSession {
   }
 
   private invalidateReports(): void {
+    this.acknowledgementCount = 0;
     this.dependencies.store.dispatch(api.util.invalidateTags(['reports']));
   }
 }
