@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { SyncActivity } from '../outbox/OutboxProcessor';
 import type { OutboxRecord } from '../outbox/records';
 import { sessionEnded, sessionStarted } from './sessionSlice';
@@ -10,33 +10,42 @@ interface OutboxState {
   unreadableCount: number;
 }
 
+interface RecordRemoval {
+  record: OutboxRecord;
+  removedAtMs: number;
+}
+
+export const recordChanged = createAction<OutboxRecord>('outbox/recordChanged');
+export const recordRemoved = createAction<RecordRemoval>('outbox/recordRemoved');
+export const activityChanged = createAction<SyncActivity | null>('outbox/activityChanged');
+
 const initialState: OutboxState = { recordsByReportId: {}, activity: null, unreadableCount: 0 };
 
-export const outboxSlice = createSlice({
-  name: 'outbox',
-  initialState,
-  reducers: {
-    recordChanged(state, { payload }: PayloadAction<OutboxRecord>) {
-      state.recordsByReportId[payload.report.id] = payload;
-    },
-    recordRemoved(
-      state,
-      { payload }: PayloadAction<{ record: OutboxRecord; removedAtMs: number }>,
-    ) {
-      delete state.recordsByReportId[payload.record.report.id];
-    },
-    activityChanged(state, { payload }: PayloadAction<SyncActivity | null>) {
-      state.activity = payload;
-    },
-  },
-  extraReducers: (builder) =>
-    builder
-      .addCase(sessionStarted, (_state, { payload: { records, unreadableCount } }) => ({
-        recordsByReportId: Object.fromEntries(records.map((record) => [record.report.id, record])),
-        activity: null,
-        unreadableCount,
-      }))
-      .addCase(sessionEnded, () => initialState),
-});
-
-export const { recordChanged, recordRemoved, activityChanged } = outboxSlice.actions;
+/**
+ * A plain reducer, because Immer in `createSlice` freezes every record deeply at launch and visits
+ * every record on each change, which is most of the cost of a long queue.
+ */
+export function outboxReducer(
+  state: OutboxState = initialState,
+  action: UnknownAction,
+): OutboxState {
+  if (recordChanged.match(action)) {
+    const record = action.payload;
+    const recordsByReportId = { ...state.recordsByReportId, [record.report.id]: record };
+    return { ...state, recordsByReportId };
+  }
+  if (recordRemoved.match(action)) {
+    const recordsByReportId = { ...state.recordsByReportId };
+    delete recordsByReportId[action.payload.record.report.id];
+    return { ...state, recordsByReportId };
+  }
+  if (activityChanged.match(action)) {
+    return { ...state, activity: action.payload };
+  }
+  if (sessionStarted.match(action)) {
+    const { records, unreadableCount } = action.payload;
+    const entries = records.map((record) => [record.report.id, record]);
+    return { recordsByReportId: Object.fromEntries(entries), activity: null, unreadableCount };
+  }
+  return sessionEnded.match(action) ? initialState : state;
+}

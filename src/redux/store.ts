@@ -10,10 +10,12 @@ import type { JsonSender } from '../api/baseApi';
 import { cacheSlice } from './cacheSlice';
 import { deviceSlice } from './deviceSlice';
 import { draftsSlice } from './draftsSlice';
-import { outboxSlice } from './outboxSlice';
+import { outboxReducer } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 
-const reducer = combineSlices(api, sessionSlice, outboxSlice, draftsSlice, cacheSlice, deviceSlice);
+const reducer = combineSlices(api, sessionSlice, draftsSlice, cacheSlice, deviceSlice, {
+  outbox: outboxReducer,
+});
 
 export type AppState = ReturnType<typeof reducer>;
 export type StoreDispatch = ThunkDispatch<AppState, JsonSender, UnknownAction>;
