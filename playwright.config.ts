@@ -6,13 +6,18 @@ const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 820, height: 1180 };
 
+const LARGE_TEXT_STATE = {
+  cookies: [],
+  origins: [{ origin: previewUrl, localStorage: [{ name: 'preview:fontScale', value: '2' }] }],
+};
+
 const SCREENSHOT_VARIANTS = [
   { name: 'light-390', colorScheme: 'light', viewport: PHONE },
   { name: 'dark-390', colorScheme: 'dark', viewport: PHONE },
   { name: 'light-320', colorScheme: 'light', viewport: SMALL_PHONE },
   { name: 'dark-320', colorScheme: 'dark', viewport: SMALL_PHONE },
   { name: 'light-tablet', colorScheme: 'light', viewport: TABLET },
-  { name: 'large-text', colorScheme: 'light', viewport: PHONE },
+  { name: 'large-text', colorScheme: 'light', viewport: PHONE, storageState: LARGE_TEXT_STATE },
 ] as const;
 
 const serverDefaults = {

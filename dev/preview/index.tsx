@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { App } from '../../src/App';
 import { createRuntime } from '../../src/services/runtime';
 import { createBrowserAdapters } from '../adapters/browser/browserAdapters';
 
 // The bottom sheet calls this when an input loses focus, and react-native-web lacks it.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// A browser has no system font scale, so the large-text screenshots store one.
+Dimensions.get('window').fontScale = Number(localStorage.getItem('preview:fontScale') ?? 1);
 
 // To reveal a focused element, a browser also scrolls views that clip their content. A phone does not.
 addEventListener(

@@ -39,15 +39,13 @@ export function FormField({
 }: PropsWithChildren<FormFieldProps>): ReactNode {
   return (
     <View style={{ gap: 6 }}>
-      <Row style={{ justifyContent: 'space-between' }}>
+      <Row style={{ flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 }}>
         <AppText variant="label">{label}</AppText>
-        <AppText
-          variant="caption"
-          tone="secondary"
-          style={{ flexShrink: 0, maxWidth: '68%', textAlign: 'right' }}
-        >
-          {hint}
-        </AppText>
+        {Boolean(hint) && (
+          <AppText variant="caption" tone="secondary">
+            {hint}
+          </AppText>
+        )}
       </Row>
       {children}
       <FieldError message={error} />

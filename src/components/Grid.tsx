@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SPACING } from '../theme/tokens';
-
-const LARGE_FONT_SCALE = 1.5;
 
 interface GridProps {
   /** Halved when the user's text is large. */
@@ -12,7 +11,7 @@ interface GridProps {
 }
 
 export function Grid({ columnCount = 2, gap = SPACING.gap, children }: GridProps): ReactNode {
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const width = `${100 / (hasLargeText ? Math.ceil(columnCount / 2) : columnCount)}%` as const;
   return (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -gap / 2 }}>

@@ -14,7 +14,7 @@ export function Row({ gap = SPACING.gap, isFlexible, style, ...props }: LayoutPr
     <View
       {...props}
       style={[
-        { flexDirection: 'row', alignItems: 'center', gap },
+        { flexDirection: 'row', alignItems: 'center', rowGap: gap, columnGap: gap },
         isFlexible && { flex: 1 },
         style,
       ]}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { RADIUS, SIZE } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -20,6 +21,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  // Equal segments would break the longest label of large text.
+  const flexBasis = useHasLargeText() ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -29,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, { flexBasis }]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -51,7 +54,7 @@ const useStyles = defineStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.input,
     backgroundColor: tones.gray.fill,
   },
-  target: { flex: 1, minHeight: SIZE.touchTarget, paddingVertical: 4 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget, paddingVertical: 4 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: 12 },
   selected: { backgroundColor: colors.selectedSegment },
 }));

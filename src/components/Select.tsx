@@ -138,9 +138,12 @@ export function Select<Value>({
 const useStyles = defineStyles(({ colors, tones }) => ({
   anchor: { flexShrink: 1 },
   hidden: { display: 'none' },
+  // On a tablet the library ignores `mode` and would squeeze the list below its trigger.
   list: {
-    left: 0,
-    alignSelf: 'center',
+    position: 'absolute',
+    top: '50%',
+    left: '50%',
+    transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
     padding: SPACING.small,
     borderWidth: 0,
     borderRadius: RADIUS.sheet,

@@ -90,7 +90,7 @@ export const ReportRow = memo(function ReportRow({ report, isOwnList }: ReportRo
             )}
           </Row>
           {Boolean(firstChoice ?? reference) && (
-            <AppText variant="detail" numberOfLines={2}>
+            <AppText variant="detail">
               {firstChoice}
               {firstChoice && reference && ' · '}
               {reference && <ReferenceText reference={reference} />}
