@@ -11,7 +11,7 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => require('./fakeBottomSheet'));
 jest.mock('react-native-reanimated', () => require('./fakeReanimated'));
 jest.mock('react-native-sortables', () => require('./fakeSortables'));
 jest.mock('react-native-zoom-toolkit', () => require('./fakeZoomToolkit'));

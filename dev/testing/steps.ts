@@ -33,11 +33,8 @@ export async function selectOption(dropdownName: Name, optionName: Name) {
   await pressRadio(optionName);
 }
 
-/** A button may have the same label as the input that it reveals. */
 export async function fillInput(label: Name, text: string) {
-  const elements = await screen.findAllByLabelText(label);
-  const input = elements.find(({ type }) => type === 'TextInput');
-  fireEvent.changeText(input, text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** A keyboard scanner types the code, followed by Enter. */

@@ -8,11 +8,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInset } from '../hooks/useBottomSpacing';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { SheetContext } from './SheetContext';
+import { useSheetRegistration } from './SheetHost';
 
 const ANIMATION = { duration: 220 };
 
@@ -43,6 +45,8 @@ function PresentedSheet({ title, leading, onClose, children }: SheetProps): Reac
   const paddingBottom = useBottomInset();
   const marginHorizontal = Math.max(useWindowDimensions().width - SIZE.maxContentWidth, 0) / 2;
   const modalRef = useRef<BottomSheetModal>(null);
+  useSheetRegistration();
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -84,6 +88,8 @@ function PresentedSheet({ title, leading, onClose, children }: SheetProps): Reac
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom }]}
         >

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { SheetHost } from '../components/SheetHost';
 import { useAppSelector } from '../redux/hooks';
 import { BootstrapContext, UserSessionContext, useRuntime } from '../services/contexts';
 import { useTheme } from '../theme/useTheme';
@@ -27,9 +27,9 @@ export function RootNavigator(): ReactNode {
         <UserSessionContext value={sessionManager.currentSession}>
           <BootstrapContext value={bootstrap}>
             <NavigationContainer ref={navigationRef} theme={theme} onReady={openWaitingReport}>
-              <BottomSheetModalProvider>
+              <SheetHost>
                 <SignedInStack />
-              </BottomSheetModalProvider>
+              </SheetHost>
             </NavigationContainer>
           </BootstrapContext>
         </UserSessionContext>

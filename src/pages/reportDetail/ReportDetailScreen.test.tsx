@@ -219,8 +219,15 @@ describe('a comment', () => {
     app.openLink(`floortag://reports/${otherReport.id}`);
 
     await screen.findByText('PO-7');
-    // The sheet's mock renders inside the hidden screen, whereas a real sheet is above all screens.
-    expect(screen.queryByText('Add a comment', { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText('Add a comment')).not.toBeOnTheScreen();
+  });
+
+  it('has a sheet that hides the report from screen readers', async () => {
+    await openReport('reviewer');
+
+    await pressButton('Comment');
+
+    expect(screen.getByText('History', { includeHiddenElements: true })).not.toBeVisible();
   });
 
   if (Platform.OS === 'android') {
