@@ -3,6 +3,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import Warning2 from 'iconsax-react-nativejs/dist/cjs/Warning2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useBottomInset } from '../hooks/useBottomSpacing';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
@@ -61,13 +62,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** A native modal covers the root host, so `FullScreenModal` mounts its own. */
 export function ToastHost(): ReactNode {
-  const bottomOffset = useBottomInset() + SIZE.tabBar + SPACING.gap;
+  // The library's own `avoidKeyboard` works on iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomOffset = keyboardHeight + useBottomInset() + SIZE.tabBar + SPACING.gap;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottomOffset}
-      keyboardOffset={bottomOffset}
+      avoidKeyboard={false}
     />
   );
 }
