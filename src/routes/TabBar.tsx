@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import Scanner from 'iconsax-react-nativejs/dist/cjs/Scanner';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
@@ -13,6 +13,9 @@ import { useBootstrap } from '../services/contexts';
 import { OVERLAY_COLORS } from '../theme/themes';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
+
+/** iOS has no trait for `tab` or `tablist`; VoiceOver announces the children of a `tabbar` as tabs. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <Row gap={SPACING.small} style={[CONTENT_COLUMN, { paddingHorizontal }]}>
-        <View role="tablist" style={styles.bar}>
+        <View accessibilityRole={TAB_BAR_ROLE} collapsable={false} style={styles.bar}>
           {state.routes.map((route, index) => {
             const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
             const isSelected = index === state.index;
