@@ -303,6 +303,19 @@ describe('photos', () => {
     expect(await screen.findByLabelText('View photo 1')).toBeOnTheScreen();
   });
 
+  it('can be taken once access is granted in Settings', async () => {
+    const app = await openForm(PHOTOS);
+    app.adapters.camera.permission = 'denied';
+    await pressButton('Camera');
+    await pressButton('Open');
+    app.adapters.camera.permission = 'granted';
+    app.returnToForeground();
+
+    await pressButton('Camera');
+
+    expect(await screen.findByLabelText('Photo view')).toBeOnTheScreen();
+  });
+
   it('that cannot be stored show a message', async () => {
     expectConsoleMessage(/Importing a photo failed/);
     const app = await openForm(PHOTOS);

@@ -85,6 +85,15 @@ describe('the module editor', () => {
     expect(screen.queryByText('Add option')).not.toBeOnTheScreen();
   });
 
+  it('offers no field beyond 50', async () => {
+    await openEditor(
+      Array.from({ length: 50 }, (_, index) => createField(`Dock ${index}`, 'text')),
+    );
+
+    expect(screen.getByText('A module holds at most 50 fields')).toBeOnTheScreen();
+    expect(screen.queryByText('Add field')).not.toBeOnTheScreen();
+  });
+
   it('rejects a minimum above the maximum', async () => {
     await startField('Number');
     await fillInput('Minimum', '10');
