@@ -43,6 +43,17 @@ describe('an edit', () => {
     expect(getServerReport(phone.server, report.id)).toMatchObject({ reference: 'B', revision: 2 });
   });
 
+  it('starts from the acknowledged revision, also after a restart', async () => {
+    const phone = await startPhone();
+    const report = createServerReport(phone.server);
+    await phone.editReport(report, { reference: 'B' });
+    await phone.waitForSync();
+
+    await phone.restartApp();
+
+    expect(phone.findReport(report.id)).toMatchObject({ reference: 'B', revision: 2 });
+  });
+
   it('keeps a comment that is queued behind an unsent report', async () => {
     const phone = await startPhone({ signedInAs: 'reviewer', isOffline: true });
     const report = await phone.saveReport();

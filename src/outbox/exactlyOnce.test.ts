@@ -26,7 +26,7 @@ async function correctInvalidReports(phone, user) {
 }
 
 async function dismissRefusedChanges(phone, user) {
-  for (const { id } of user.expectedReports.filter((report) => report.isChangedElsewhere)) {
+  for (const { id } of user.expectedReports.filter((report) => report.mayConflict)) {
     await phone.runWithFaults(NO_FAULTS, () => phone.session.outbox.dismissRejectedChanges(id));
   }
 }
@@ -48,10 +48,10 @@ function isSubsequence(values, allValues) {
   return matchCount === values.length;
 }
 
-/** The server refuses a delete only after another reviewer's change, and the phone then says so. */
-function expectDeleted(phone, { id, isChangedElsewhere }) {
+/** The server refuses a delete only in a conflict, and the phone then says so. */
+function expectDeleted(phone, { id, mayConflict }) {
   const report = phone.server.database.reports.get(id);
-  if (report && isChangedElsewhere) {
+  if (report && mayConflict) {
     expect(phone.getFailureCode(id)).toBe('report_locked');
     expectAllPhotos(report);
   } else {
@@ -59,7 +59,7 @@ function expectDeleted(phone, { id, isChangedElsewhere }) {
   }
 }
 
-/** After another reviewer's change, a refused edit stays on the phone and a status change may lose. */
+/** In a conflict, a refused edit stays on the phone and a refused status change is dropped. */
 function expectDelivered(phone, expected) {
   const report = phone.server.database.getReport(expected.id);
   const { reference, labelValues, values } = report;
@@ -71,7 +71,7 @@ function expectDelivered(phone, expected) {
   expectAllPhotos(report);
   expect(report.comments.map(({ text }) => text)).toEqual(expected.commentTexts);
   expect(report.edits.length).toBeLessThanOrEqual(expected.editCount);
-  if (expected.isChangedElsewhere) {
+  if (expected.mayConflict) {
     expect(findRejectedEditContent(phone.getRecord(report.id)) ?? content).toEqual(
       expected.content,
     );

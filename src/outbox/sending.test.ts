@@ -102,27 +102,36 @@ describe('acknowledgement', () => {
     });
   }
 
-  describe.each(['report', 'edit', 'delete', 'photo', 'comment', 'status'])('of a %s', (kind) => {
-    it.each([
-      [200, '<h1>Guest Wi-Fi</h1>'],
-      [200, '{"id":"other-id"}'],
-      [403, '<h1>Blocked by the proxy</h1>'],
-      [408, ''],
-      [410, '{"error":"Gone"}'],
-    ])('treats %i with the body "%s" as a network error', async (status, body) => {
-      expect(await sendItem(kind, status, body)).toEqual({ failureCode: 'network' });
-    });
-  });
+  describe.each(['report', 'edit', 'delete', 'photo', 'comment', 'status'])(
+    'of the %s item',
+    (kind) => {
+      it.each([
+        [200, '<h1>Guest Wi-Fi</h1>'],
+        [200, '{"id":"other-id"}'],
+        [403, '<h1>Blocked by the proxy</h1>'],
+        [408, ''],
+        [410, '{"error":"Gone"}'],
+      ])('treats %i with the body "%s" as a network error', async (status, body) => {
+        expect(await sendItem(kind, status, body)).toEqual({ failureCode: 'network' });
+      });
+    },
+  );
 
-  it.each(['report', 'edit', 'photo', 'comment', 'status'])('of a %s is not 204', async (kind) => {
-    expect(await sendItem(kind, 204, '')).toEqual({ failureCode: 'network' });
-  });
+  it.each(['report', 'edit', 'photo', 'comment', 'status'])(
+    'of the %s item is not 204',
+    async (kind) => {
+      expect(await sendItem(kind, 204, '')).toEqual({ failureCode: 'network' });
+    },
+  );
 
-  it.each(['edit', 'status'])('of a %s is not a report that lacks the change', async (kind) => {
-    const outcome = await sendItem(kind, 200, JSON.stringify(unchangedReport));
+  it.each(['edit', 'status'])(
+    'of the %s item is not a report that lacks the change',
+    async (kind) => {
+      const outcome = await sendItem(kind, 200, JSON.stringify(unchangedReport));
 
-    expect(outcome).toEqual({ failureCode: 'network' });
-  });
+      expect(outcome).toEqual({ failureCode: 'network' });
+    },
+  );
 });
 
 describe('the upload timeout', () => {

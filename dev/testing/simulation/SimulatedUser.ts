@@ -17,8 +17,8 @@ export interface ExpectedReport {
   statuses: ReportStatus[];
   isDeleted: boolean;
   wasSavedInvalid: boolean;
-  /** Another reviewer changed the status, so the server may refuse the user's changes. */
-  isChangedElsewhere: boolean;
+  /** The server has had a revision that the user did not see, so it may refuse a change. */
+  mayConflict: boolean;
 }
 
 function ignoreInjectedFailure(error: Error) {
@@ -47,7 +47,7 @@ export class SimulatedUser {
     if (!expected || expected.isDeleted) {
       return;
     }
-    const report = this.phone.findReport(expected.id);
+    const report = this.openReport(expected);
     const isEditable = report?.status === 'open';
     switch (action.kind) {
       case 'edit':
@@ -61,6 +61,15 @@ export class SimulatedUser {
       case 'retry':
         return this.phone.session.outbox.retryReport(expected.id).catch(ignoreInjectedFailure);
     }
+  }
+
+  /** The cache is not durable, so after a restart it may hold an older revision of a synced report. */
+  private openReport(expected: ExpectedReport) {
+    const report = this.phone.findReport(expected.id);
+    const serverReport = this.phone.server.database.reports.get(expected.id);
+    const isSynced = !this.phone.getRecord(expected.id);
+    expected.mayConflict ||= isSynced && report?.revision < serverReport?.revision;
+    return report;
   }
 
   private async fillForm({ photoCount, isValid, pressesSave }: FormAction) {
@@ -85,7 +94,7 @@ export class SimulatedUser {
         statuses: [],
         isDeleted: false,
         wasSavedInvalid: !isValid,
-        isChangedElsewhere: false,
+        mayConflict: false,
       });
       await session.drafts.deleteDraft(id).catch(ignoreInjectedFailure);
     }
@@ -152,7 +161,7 @@ export class SimulatedUser {
     if (report) {
       const statuses = getStatusTransitions('admin')[report.status];
       changeServerStatus(server, report.id, statuses[statusIndex % statuses.length]);
-      expected.isChangedElsewhere = true;
+      expected.mayConflict = true;
     }
   }
 
