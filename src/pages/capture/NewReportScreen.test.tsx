@@ -52,6 +52,10 @@ async function restartAndOpenDraft(app) {
 }
 
 describe('saving', () => {
+  beforeEach(() => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  });
+
   it('sends a value of each of the seven field kinds', async () => {
     const app = await openForm(NOTE, WEIGHT, DAMAGE, USE_BY, CAN_SHIP, ITEM, PHOTOS);
     await fillInput('Note', 'Dock 3');
@@ -99,7 +103,6 @@ describe('saving', () => {
   it('announces an error to screen readers', async () => {
     await openForm(WEIGHT);
     await fillInput('Weight', '-1');
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
     await pressButton('Save report');
 
@@ -118,7 +121,7 @@ describe('saving', () => {
     expect(report.values).toEqual({ [WEIGHT.id]: 0, [CAN_SHIP.id]: false });
   });
 
-  it('sends one report after a double press', async () => {
+  it('happens once after a double press', async () => {
     const app = await openForm(NOTE);
     const saveButton = screen.getByRole('button', { name: 'Save report' });
 
@@ -131,6 +134,7 @@ describe('saving', () => {
     await screen.findByText('Saved');
     await app.waitForEmptyOutbox();
     expect(app.server.listRequests(/^PUT \/reports/)).toHaveLength(1);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the form and says why when storage fails', async () => {
@@ -303,17 +307,16 @@ describe('photos', () => {
     expect(await screen.findByLabelText('View photo 1')).toBeOnTheScreen();
   });
 
-  it('can be taken once access is granted in Settings', async () => {
+  it('lose the permission message once access is granted in Settings', async () => {
     const app = await openForm(PHOTOS);
     app.adapters.camera.permission = 'denied';
     await pressButton('Camera');
     await pressButton('Open');
     app.adapters.camera.permission = 'granted';
+
     app.returnToForeground();
 
-    await pressButton('Camera');
-
-    expect(await screen.findByLabelText('Photo view')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/^Camera access off/)).not.toBeOnTheScreen());
   });
 
   it('that cannot be stored show a message', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createServerReport, startTestServer } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { openTab, pressButton } from '../../../dev/testing/steps';
+import { openTab, pressButton, pullToRefresh } from '../../../dev/testing/steps';
 
 async function openMyReports(server) {
   const app = await renderApp({ server, signedInAs: 'operator' });
@@ -30,11 +30,14 @@ it('lists unsent reports together with those on the server', async () => {
 it('lists a report once while it is both on the server and in the outbox', async () => {
   const app = await openMyReports();
   app.server.faults.holdRequests({ match: /^PUT .*\/photos\// });
-
   await app.saveReport({ reference: 'PO-7', photoCount: 1 });
-
   await screen.findByText(/#1001/);
   await app.waitForQueries();
+  createServerReport(app.server, { reference: 'PO-8' });
+
+  pullToRefresh();
+
+  await screen.findByText(/PO-8/);
   expect(screen.getAllByRole('button', { name: /PO-7/ })).toHaveLength(1);
 });
 
