@@ -27,6 +27,8 @@ function defineProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file adds about 100 MB to its worker's heap until a full collection.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     defineProject('ios', ['**/*.test.ts?(x)']),
     // Only screens and native adapters can differ between the platforms.
