@@ -8,12 +8,15 @@ import { CrashFallback } from './components/CrashFallback';
 import { ToastHost } from './components/ToastHost';
 import { useAppLaunch } from './hooks/useAppLaunch';
 import { RootNavigator } from './routes/RootNavigator';
+import { useReportLinks } from './routes/useReportLinks';
 import { RuntimeContext } from './services/contexts';
 import type { Runtime } from './services/runtime';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const isReady = useAppLaunch(runtime);
+  // Inside the error boundary, a reset would open the launch link's report again.
+  const openWaitingReport = useReportLinks();
   if (!isReady) {
     return null;
   }
@@ -25,7 +28,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
             <KeyboardProvider>
               <ThemeProvider>
                 <ErrorBoundary FallbackComponent={CrashFallback}>
-                  <RootNavigator />
+                  <RootNavigator onReady={openWaitingReport} />
                 </ErrorBoundary>
                 <ToastHost />
               </ThemeProvider>

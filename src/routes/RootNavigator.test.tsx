@@ -6,11 +6,15 @@ import { renderApp } from '../../dev/testing/renderApp';
 import { fillInput, goBack, pressButton } from '../../dev/testing/steps';
 import { expectConsoleMessage } from '../../dev/testing/testLifecycle';
 
+afterEach(() => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+});
+
 describe('a report link', () => {
   it('that launches the app leaves the list behind the report', async () => {
     const server = await startTestServer();
     const { id } = createServerReport(server);
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`floortag://reports/${id}`);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(`floortag://reports/${id}`);
     await renderApp({ server, signedInAs: 'reviewer' });
     await screen.findByText('History');
 
@@ -51,17 +55,34 @@ it('keeps an open form when the user’s role changes', async () => {
   expect(screen.getByLabelText('Reference')).toHaveDisplayValue('PO-7');
 });
 
-it('reopens the app with its draft after a rendering error', async () => {
-  expectConsoleMessage(/Injected rendering error/);
-  const app = await renderApp({ signedInAs: 'operator' });
-  app.adapters.camera.ScannerView = () => {
-    throw new Error('Injected rendering error');
-  };
-  await pressButton('Expired stock');
-  await fillInput('Reference', 'PO-7');
-  await pressButton('Scan Item barcode');
+describe('reopening after a rendering error', () => {
+  async function renderAppWithBrokenScanner() {
+    expectConsoleMessage(/Injected rendering error/);
+    const app = await renderApp({ signedInAs: 'operator' });
+    app.adapters.camera.ScannerView = () => {
+      throw new Error('Injected rendering error');
+    };
+  }
 
-  await pressButton('Reopen Floortag');
+  it('keeps the draft', async () => {
+    await renderAppWithBrokenScanner();
+    await pressButton('Expired stock');
+    await fillInput('Reference', 'PO-7');
+    await pressButton('Scan Item barcode');
 
-  expect(await screen.findByRole('button', { name: 'Expired stock, draft' })).toBeOnTheScreen();
+    await pressButton('Reopen Floortag');
+
+    expect(await screen.findByRole('button', { name: 'Expired stock, draft' })).toBeOnTheScreen();
+  });
+
+  it('does not follow the launch link again', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(`floortag://reports/${randomUUID()}`);
+    await renderAppWithBrokenScanner();
+    await goBack();
+    await pressButton('Scan');
+
+    await pressButton('Reopen Floortag');
+
+    expect(await screen.findByRole('heading', { name: 'What happened?' })).toBeVisible();
+  });
 });

@@ -7,13 +7,12 @@ import { BootstrapContext, UserSessionContext, useRuntime } from '../services/co
 import { useTheme } from '../theme/useTheme';
 import { navigationRef } from './navigationRef';
 import { SignedInStack, SignedOutStack } from './stacks';
-import { useReportLinks } from './useReportLinks';
 
-export function RootNavigator(): ReactNode {
+/** Calls `onReady` each time that a signed-in user's screens become available. */
+export function RootNavigator({ onReady }: { onReady(): void }): ReactNode {
   const { sessionManager } = useRuntime();
   const { isDark, colors } = useTheme();
   const bootstrap = useAppSelector((state) => state.cache.bootstrap);
-  const openWaitingReport = useReportLinks();
 
   const theme = {
     ...DefaultTheme,
@@ -26,7 +25,7 @@ export function RootNavigator(): ReactNode {
       {bootstrap ? (
         <UserSessionContext value={sessionManager.currentSession}>
           <BootstrapContext value={bootstrap}>
-            <NavigationContainer ref={navigationRef} theme={theme} onReady={openWaitingReport}>
+            <NavigationContainer ref={navigationRef} theme={theme} onReady={onReady}>
               <SheetHost>
                 <SignedInStack />
               </SheetHost>
