@@ -1,4 +1,5 @@
 import { PassThrough } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import ExcelJS from 'exceljs';
 import { ValidationError } from '../http/errors.js';
 import type { Cell, Column } from './exportColumns.js';
@@ -9,6 +10,8 @@ const MAX_ROW_COUNT = 1_048_575;
 const MAX_COLUMN_COUNT = 16_384;
 /** Excel has no earlier date, and miscounts the two months before this one. */
 const MIN_DATE = '1900-03-01';
+
+const ROWS_PER_EVENT_LOOP_TURN = 20;
 
 const MIN_COLUMN_WIDTH = 21;
 const MAX_COLUMN_WIDTH = 45;
@@ -90,6 +93,10 @@ export async function* encodeXlsx({ columns, rowBatches }: ExportTable): AsyncGe
       setCells(sheetRow, columns, 0, row.reportCells);
       setCells(sheetRow, columns, row.firstFieldIndex, row.fieldCells);
       sheetRow.commit();
+      // Compression takes one chunk per turn. With fewer turns, uncompressed rows fill memory.
+      if (sheetRow.number % ROWS_PER_EVENT_LOOP_TURN === 0) {
+        await setImmediate();
+      }
     }
     yield Buffer.concat(chunks.splice(0));
   }
