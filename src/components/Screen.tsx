@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -14,6 +15,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset, useScrollBottomPadding } from '../hooks/useBottomSpacing';
+import { hideToast } from '../services/showToast';
 import { CONTENT_COLUMN, SPACING } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { Glow } from './Glow';
@@ -32,6 +34,8 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  // "Saved" from the previous screen must not show above a form that is not saved.
+  useEffect(hideToast, []);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Glow />

@@ -10,6 +10,7 @@ import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomInset } from '../hooks/useBottomSpacing';
+import { hideToast } from '../services/showToast';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -49,6 +50,7 @@ function PresentedSheet({ title, leading, onClose, children }: SheetProps): Reac
   useAnnouncement(title);
 
   useEffect(() => {
+    hideToast();
     Keyboard.dismiss();
     modalRef.current?.present();
     return () => Keyboard.dismiss();

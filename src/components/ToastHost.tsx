@@ -7,7 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useBottomInset } from '../hooks/useBottomSpacing';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
-import type { ToastMessage } from '../services/showToast';
+import { hideToast, type ToastMessage } from '../services/showToast';
 import { CONTENT_COLUMN, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -26,7 +26,7 @@ function ToastCard({ kind, title, detail, action }: ToastMessage): ReactNode {
   const isNarrow = useIsNarrowScreen();
 
   function handleAction(): void {
-    Toast.hide();
+    hideToast();
     action?.onPress();
   }
 

@@ -20,3 +20,7 @@ export function showToast(message: ToastMessage): void {
     visibilityTime: message.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

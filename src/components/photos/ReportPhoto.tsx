@@ -53,6 +53,7 @@ export function ReportPhoto({ photo, size, style, fallback }: ReportPhotoProps):
     return fallback;
   }
   const isAwaited = photo.location === 'awaited';
+  const failureText = isConnected ? 'Photo did not load' : 'Photo shows when online';
   return (
     <View
       style={[styles.frame, size !== 'fullScreen' && { backgroundColor: tones.gray.fill }, style]}
@@ -62,7 +63,7 @@ export function ReportPhoto({ photo, size, style, fallback }: ReportPhotoProps):
           <Icon icon={isAwaited ? Clock : GallerySlash} tone="gray" size={24} isBold />
           {size !== 'thumbnail' && (
             <AppText variant="label" tone="gray" isCentered>
-              {isAwaited ? 'Photo still to arrive' : 'Photo did not load'}
+              {isAwaited ? 'Photo still to arrive' : failureText}
             </AppText>
           )}
         </>

@@ -149,6 +149,15 @@ describe('saving', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Dock 3');
   });
 
+  it('does not leave "Saved" above the next form', async () => {
+    const app = await openForm(NOTE);
+    await saveAndSync(app);
+
+    await pressButton('Incident');
+
+    expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
+  });
+
   it('offers the scanner for another report of the same module', async () => {
     const app = await openForm(NOTE);
     await pressButton('Save report');
@@ -210,6 +219,14 @@ describe('a code', () => {
     await scanWithKeyboard('Reference', `]C100${PALLET_NUMBER}`);
 
     expect(screen.getByLabelText('Reference')).toHaveDisplayValue(PALLET_NUMBER);
+  });
+
+  it('from a keyboard scanner is selected, so that the next one replaces it', async () => {
+    await openForm(NOTE);
+
+    await scanWithKeyboard('Reference', 'A-0042');
+
+    expect(screen.getByLabelText('Reference')).toHaveProp('selection', { start: 0, end: 6 });
   });
 
   it.each(['Reference', 'Item'])('that ends with Enter in %s does not save', async (label) => {
