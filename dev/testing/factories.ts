@@ -11,7 +11,7 @@ import type {
 } from '../../src/api/generatedApi';
 import type { ReportContent } from '../../src/domain/report';
 import { FakeServer } from '../fake-server/FakeServer';
-import { addComment, changeStatus, createReport, storePhoto } from '../fake-server/reportRules';
+import { changeStatus, createReport, storePhoto } from '../fake-server/reportRules';
 import { registerCleanup } from './testLifecycle';
 
 export { createSourceImage } from '../adapters/memory/fakeImages';
@@ -83,12 +83,6 @@ export function changeServerStatus(server: FakeServer, reportId: string, to: Rep
   const report = server.database.getReport(reportId);
   const request = { statusChangeId: randomUUID(), baseRevision: report.revision, to };
   changeStatus(report, server.seed.users.admin, request);
-}
-
-/** Acts as the admin, on another phone. */
-export function addServerComment(server: FakeServer, reportId: string, text: string) {
-  const request = { commentId: randomUUID(), text };
-  return addComment(server.database.getReport(reportId), server.seed.users.admin, request);
 }
 
 /** Adds a report of the operator directly to the server's data. */

@@ -1,4 +1,4 @@
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Aborts `operation` after `REQUEST_TIMEOUT_MS` without a call to its `resetTimeout` argument. */
 export async function runWithTimeout<Result>(

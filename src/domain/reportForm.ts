@@ -93,7 +93,7 @@ export function findInputError(
 }
 
 /** A keyboard scanner without an Enter suffix leaves a whole label in the reference input. */
-export function resolveReference({ reference, labelValues }: ReferenceValues): ReferenceValues {
+function resolveReference({ reference, labelValues }: ReferenceValues): ReferenceValues {
   if (Object.keys(labelValues).length > 0) {
     return { reference, labelValues };
   }

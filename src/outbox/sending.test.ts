@@ -90,10 +90,10 @@ describe('acknowledgement', () => {
   const unchangedReport = { id: 'report-id', edits: [], statusChanges: [], comments: [] };
 
   function sendItem(kind, status, body) {
-    const respond = async () => classifyResponse({ status, body });
+    const sendRequest = async () => classifyResponse({ status, body });
     const photoStorage = { hasPhoto: async () => true, getPhotoUri: () => 'file:///photo.jpg' };
     const transport = createOutboxTransport(
-      { sendJson: respond, uploadJpeg: respond },
+      { sendJson: sendRequest, uploadJpeg: sendRequest },
       photoStorage,
     );
     return transport.sendItem({

@@ -44,9 +44,9 @@ export function SampleScannerView({ onBarcode }: ScannerViewProps): ReactNode {
     readLabel(event instanceof CustomEvent && event.detail ? [event.detail] : undefined);
   });
   useEffect(() => {
-    const listener = (event: Event): void => handleScanEvent(event);
-    window.addEventListener('preview:scan', listener);
-    return () => window.removeEventListener('preview:scan', listener);
+    const forwardEvent = (event: Event): void => handleScanEvent(event);
+    window.addEventListener('preview:scan', forwardEvent);
+    return () => window.removeEventListener('preview:scan', forwardEvent);
   }, []);
 
   return (
