@@ -64,13 +64,13 @@ describe('DELETE /admin/sites/{id}', () => {
 });
 
 describe('GET /admin/time-zones', () => {
-  it('lists the regional time zones and UTC', async () => {
+  it('lists UTC and the regional time zones by their current names', async () => {
     const { admin } = await createCompanyFixture();
 
     const response = await admin.client.get('/admin/time-zones');
 
     expect(response.body).toEqual(
-      expect.arrayContaining(['America/New_York', 'Europe/Paris', 'UTC']),
+      expect.arrayContaining(['America/New_York', 'Asia/Kolkata', 'Europe/Kyiv', 'UTC']),
     );
   });
 

@@ -2,6 +2,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 import { useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { foldCaseAndAccents } from '../domain/text';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { defineStyles, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -42,9 +43,10 @@ export function Select<Value>({
   const [searchText, setSearchText] = useState('');
 
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const searchTerm = foldCaseAndAccents(searchText.trim());
   // The library writes to its items, so it gets copies.
   const matchingOptions = options
-    .filter(({ label }) => label.toLowerCase().includes(searchText.trim().toLowerCase()))
+    .filter(({ label }) => foldCaseAndAccents(label).includes(searchTerm))
     .map((option) => ({ ...option }));
   const width = Math.min(windowSize.width - 2 * SPACING.gutter, MAX_LIST_WIDTH);
   const maxHeight = windowSize.height * 0.8;

@@ -6,7 +6,7 @@ const REPORT = {
   moduleId: 'damage',
   status: 'open',
   reportedAt: '2027-01-08T10:00:00.000Z',
-  searchText: '340123450000000017\nl2611a',
+  searchText: '340123450000000017\nl2611a\nαποστολη',
 };
 
 it.each([
@@ -18,6 +18,7 @@ it.each([
   [{ from: REPORT.reportedAt }, true],
   [{ to: REPORT.reportedAt }, false],
   [{ ref: ' L2611 ' }, true],
+  [{ ref: 'ΑΠΟΣ' }, true],
   [{ ref: '#1042' }, true],
   [{ ref: '#104' }, false],
   [{ ref: '%' }, false],

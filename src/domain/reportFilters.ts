@@ -1,6 +1,7 @@
 import type { ReportFilters } from '../api/api';
 import { parseScan } from './barcode/parseScan';
 import { MAX_TEXT_LENGTH, type LocalReportSummary } from './report';
+import { foldCase } from './text';
 
 const REPORT_NUMBER_SEARCH = /^#\s*(\d+)$/;
 
@@ -22,7 +23,7 @@ export function isSearchNarrowed({ ref, ...otherFilters }: ReportFilters): boole
 }
 
 function matchesSearch(report: LocalReportSummary, search: string): boolean {
-  const text = search.trim().toLowerCase();
+  const text = foldCase(search.trim());
   const searchedNumber = Number(REPORT_NUMBER_SEARCH.exec(text)?.[1]);
   return searchedNumber === report.reportNumber || report.searchText.includes(text);
 }

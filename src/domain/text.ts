@@ -1,5 +1,6 @@
 /** U+0000 and unpaired surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE_CODE_POINT = /^[\0\uD800-\uDFFF]$/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 export function normalizeText(text: string): string {
   // Babel rewrites a surrogate range under the `u` flag so that it also matches the character before.
@@ -7,6 +8,15 @@ export function normalizeText(text: string): string {
     .filter((codePoint) => !UNSTORABLE_CODE_POINT.test(codePoint))
     .join('')
     .trim();
+}
+
+/** Lowercases `text` for search. A Greek sigma would otherwise depend on where the term ends. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().replaceAll('ς', 'σ');
+}
+
+export function foldCaseAndAccents(text: string): string {
+  return foldCase(text.normalize('NFD').replace(COMBINING_MARKS, ''));
 }
 
 /** Counts Unicode code points, as the server does. */

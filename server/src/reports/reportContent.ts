@@ -1,6 +1,7 @@
 import type { Field } from '../modules/fields.schemas.js';
 import { isIdentifier } from './applicationIdentifiers.js';
 import { parseFieldValues } from './fieldValidation.js';
+import { foldCase } from './foldCase.js';
 import type { FieldValues, LabelValues } from './reportValues.schemas.js';
 
 /** The part of a report that its author enters and may edit. */
@@ -40,7 +41,7 @@ export function buildContentColumns(fields: Field[], content: ReportContent): Co
     reference,
     labelValues: JSON.stringify(Object.fromEntries(labelEntries)),
     fieldValues: JSON.stringify(values),
-    searchText: [...new Set(searchTerms)].join('\n').toLowerCase(),
+    searchText: foldCase([...new Set(searchTerms)].join('\n')),
     firstChoice: listValuesOfKind(fields, values, 'choice')[0] ?? null,
     photoIds: [...new Set(listValuesOfKind(fields, values, 'photos'))],
   };

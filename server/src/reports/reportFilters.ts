@@ -1,6 +1,7 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Tables } from '../database/tables.js';
 import type { User } from '../users/users.schemas.js';
+import { foldCase } from './foldCase.js';
 import type { ReportFilters } from './reportFilters.schemas.js';
 import { buildScopeCondition } from './reportScope.js';
 
@@ -31,7 +32,7 @@ function buildSubstringCondition(substring: string): Expression<SqlBool> {
 }
 
 function buildSearchCondition(companyId: string, searchTerm: string): Expression<SqlBool> {
-  const substringCondition = buildSubstringCondition(searchTerm.toLowerCase());
+  const substringCondition = buildSubstringCondition(foldCase(searchTerm));
   const reportNumber = REPORT_NUMBER_PATTERN.exec(searchTerm)?.[1];
   if (!reportNumber) {
     return substringCondition;

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineRoute } from '../http/defineRoute.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { siteChangesSchema, siteInputSchema, siteSchema } from './sites.schemas.js';
-import { createSite, deleteSite, listSites, listTimeZones, updateSite } from './sites.service.js';
+import { createSite, deleteSite, listSites, updateSite } from './sites.service.js';
+import { listTimeZones } from './timeZones.js';
 
 export const siteRoutes = [
   defineRoute({

@@ -66,9 +66,3 @@ export function deleteSite(
     await markSiteDeleted(transaction, siteId);
   });
 }
-
-/** The app cannot build this list, because Hermes has no `Intl.supportedValuesOf`. */
-export function listTimeZones(): string[] {
-  // Whether Intl includes UTC depends on the Node version.
-  return [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
-}

@@ -1,10 +1,5 @@
 import type { AdminUser } from '../../../api/generatedApi';
-
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
-}
+import { foldCaseAndAccents } from '../../../domain/text';
 
 /**
  * Returns a search for the users whose name or email contains every typed word, ignoring case and
@@ -13,10 +8,10 @@ function normalizeForSearch(text: string): string {
 export function createUserSearch(users: AdminUser[]): (searchText: string) => AdminUser[] {
   const entries = users.map((user) => ({
     user,
-    text: normalizeForSearch(`${user.displayName} ${user.email}`),
+    text: foldCaseAndAccents(`${user.displayName} ${user.email}`),
   }));
   return function searchUsers(searchText) {
-    const words = normalizeForSearch(searchText).split(/\s+/);
+    const words = foldCaseAndAccents(searchText).split(/\s+/);
     return entries
       .filter(({ text }) => words.every((word) => text.includes(word)))
       .map(({ user }) => user);
