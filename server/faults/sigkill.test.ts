@@ -7,7 +7,7 @@ it('loses nothing when the server is killed and restarted', async () => {
   const outcome = await runFaultScenario(async ({ instances, load }) => {
     let [instance] = instances;
     for (let index = 0; index < KILL_COUNT; index += 1) {
-      await instance.kill('SIGKILL');
+      await instance.stopWithSignal('SIGKILL');
       instance = await instance.restart();
       await load.waitForReports();
     }

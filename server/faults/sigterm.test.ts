@@ -7,7 +7,7 @@ it('exits cleanly on SIGTERM and sends each email once in a rolling restart', as
   const outcome = await runFaultScenario(
     async ({ instances, load }) => {
       for (const instance of instances) {
-        exitCodes.push(await instance.kill('SIGTERM'));
+        exitCodes.push(await instance.stopWithSignal('SIGTERM'));
         await instance.restart();
         await load.waitForReports();
       }

@@ -21,15 +21,15 @@ async function startInstance(environment, port: number) {
   const exited = once(child, 'exit');
 
   /** Resolves to the exit code. */
-  async function kill(signal: NodeJS.Signals) {
+  async function stopWithSignal(signal: NodeJS.Signals) {
     child.kill(signal);
     const [exitCode] = await exited;
     return exitCode;
   }
 
-  onTestFinished(() => kill('SIGKILL'));
+  onTestFinished(() => stopWithSignal('SIGKILL'));
   await expect.poll(() => supertest(url).get('/health')).toMatchObject({ status: 200 });
-  return { url, kill, restart: () => startInstance(environment, port) };
+  return { url, stopWithSignal, restart: () => startInstance(environment, port) };
 }
 
 /** Deploys the built server with one company, on a cluster, SMTP server and directory of its own. */

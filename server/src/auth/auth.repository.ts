@@ -3,7 +3,7 @@ import type { Database } from '../database/connection.js';
 import { PREPARED } from '../database/preparedStatements.js';
 import type { Tables } from '../database/tables.js';
 import type { Caller } from '../http/authenticate.js';
-import { USER_COLUMNS } from '../users/users.repository.js';
+import { ASSIGNED_SITE_IDS } from '../users/users.repository.js';
 
 export async function insertSession(
   database: Database,
@@ -24,19 +24,21 @@ export async function insertSessionToken(
   await database.insertInto('sessionTokens').values(sessionToken).execute();
 }
 
-export function findCallerBySessionToken(
+/** Plain SQL, because every request runs it and the query builder costs more than the query. */
+export async function findCallerBySessionToken(
   database: Database,
   tokenHash: string,
 ): Promise<Caller | undefined> {
-  return database
-    .selectFrom('sessionTokens')
-    .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...USER_COLUMNS, 'sessionTokens.sessionId'])
-    .where('sessionTokens.tokenHash', '=', tokenHash)
-    .where('sessionTokens.expiresAt', '>', new Date())
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const { rows } = await sql<Caller>`${PREPARED}
+    select
+      users.id, auth_subject, company_id, email, display_name, role, active,
+      ${ASSIGNED_SITE_IDS} as site_ids, session_id
+    from session_tokens
+    join sessions on sessions.id = session_tokens.session_id
+    join users on users.id = sessions.user_id
+    where token_hash = ${tokenHash} and session_tokens.expires_at > ${new Date()}
+  `.execute(database);
+  return rows[0];
 }
 
 /** Moves the expiry of an unexpired session to `expiresAt`. */

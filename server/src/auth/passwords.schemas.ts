@@ -4,7 +4,7 @@ import { existingPasswordSchema, MAX_PASSWORD_LENGTH, tokenSchema } from './auth
 
 export const MIN_PASSWORD_LENGTH = 10;
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const passwordTokenPurposeSchema = z.enum(['invitation', 'reset']);
 export type PasswordTokenPurpose = z.infer<typeof passwordTokenPurposeSchema>;

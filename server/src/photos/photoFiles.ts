@@ -10,7 +10,7 @@ export function getPhotoPath(config: Config, { reportId, id }: PhotoKey): string
   return path.join(config.PHOTO_DIRECTORY, reportId.slice(0, 2), `${reportId}_${id}.jpg`);
 }
 
-export function getThumbnailPath(config: Config, photo: PhotoKey): string {
+function getThumbnailPath(config: Config, photo: PhotoKey): string {
   return getPhotoPath(config, photo).replace(/\.jpg$/, '.thumbnail.jpg');
 }
 

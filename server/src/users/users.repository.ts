@@ -3,8 +3,14 @@ import type { Database } from '../database/connection.js';
 import type { Tables } from '../database/tables.js';
 import type { AdminUser, InvitationStatus, User } from './users.schemas.js';
 
-/** The columns of `User`, for any query that includes the `users` table. */
-export const USER_COLUMNS = [
+/** `User.siteIds`, for any query that includes the `users` table. */
+export const ASSIGNED_SITE_IDS = sql<string[]>`array(
+  select site_id from site_assignments
+  where user_id = users.id and unassigned_at is null
+  order by site_id
+)`;
+
+const USER_COLUMNS = [
   'users.id',
   'users.authSubject',
   'users.companyId',
@@ -12,11 +18,7 @@ export const USER_COLUMNS = [
   'users.displayName',
   'users.role',
   'users.active',
-  sql<string[]>`array(
-    select site_id from site_assignments
-    where user_id = users.id and unassigned_at is null
-    order by site_id
-  )`.as('siteIds'),
+  ASSIGNED_SITE_IDS.as('siteIds'),
 ] as const;
 
 const ADMIN_USER_COLUMNS = [

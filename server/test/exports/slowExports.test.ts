@@ -35,13 +35,13 @@ async function startStalledExport(user) {
     once(request, 'response'),
   ]);
   const closed = once(serverResponse, 'close');
-  const abort = async () => {
+  const abortDownload = async () => {
     response.destroy();
     await closed;
   };
-  onTestFinished(abort);
+  onTestFinished(abortDownload);
   await expect.poll(() => serverResponse.writableNeedDrain, { timeout: 30_000 }).toBe(true);
-  return { response, serverResponse, abort };
+  return { response, serverResponse, abortDownload };
 }
 
 async function reachUserLimit(user) {
@@ -97,7 +97,7 @@ describe('a slow export', () => {
   it('stops counting against the limit once it is abandoned', async () => {
     const [download] = await reachUserLimit(fixture.reviewer);
 
-    await download.abort();
+    await download.abortDownload();
 
     expect((await requestEmptyExport(fixture.reviewer)).status).toBe(200);
   });
