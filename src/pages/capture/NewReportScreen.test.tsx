@@ -221,12 +221,15 @@ describe('a code', () => {
     expect(screen.getByLabelText('Reference')).toHaveDisplayValue(PALLET_NUMBER);
   });
 
-  it('from a keyboard scanner is selected, so that the next one replaces it', async () => {
+  it('from a keyboard scanner stays focused and selected, so that the next one replaces it', async () => {
     await openForm(NOTE);
 
     await scanWithKeyboard('Reference', 'A-0042');
 
-    expect(screen.getByLabelText('Reference')).toHaveProp('selection', { start: 0, end: 6 });
+    expect(screen.getByLabelText('Reference').props).toMatchObject({
+      submitBehavior: 'submit',
+      selection: { start: 0, end: 6 },
+    });
   });
 
   it.each(['Reference', 'Item'])('that ends with Enter in %s does not save', async (label) => {
