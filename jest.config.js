@@ -27,6 +27,8 @@ function defineProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   // Each screen test file adds about 100 MB to its worker's heap until a full collection.
   workerIdleMemoryLimit: '800MB',
   projects: [
