@@ -41,7 +41,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium') },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/bench/**'] },
+    { name: 'bench', testDir: 'e2e/bench' },
     ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
