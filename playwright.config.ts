@@ -38,7 +38,12 @@ export default defineConfig({
     actionTimeout: 20_000,
     timezoneId: 'Europe/Paris',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findExecutable('chromium'),
+      // Chromium counts a page that a test route serves as public, and would ask for permission
+      // before it calls the API on a loopback address.
+      args: ['--ip-address-space-overrides=127.0.0.1:0=public'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/bench/**'] },

@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { AppDriver } from './support/AppDriver';
 import { startEmptyServer } from './support/emptyServer';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/server';
 
 const admin = { email: 'nora@lakeside.example', password: 'quiet forklift morning' };
-const operator = { email: 'omar@lakeside.example', password: 'seven pallets on the dock' };
+const operator = {
+  email: `omar.${randomUUID()}@lakeside.example`,
+  password: 'seven pallets on the dock',
+};
 
 let server;
 

@@ -21,8 +21,6 @@ async function preparePage(page: Page, warnings: string[]) {
   await page.route(`${previewUrl}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
-  // Chromium does not count a page served that way as local, and asks before it calls the API.
-  await page.context().grantPermissions(['local-network-access'], { origin: previewUrl });
   return new AppDriver(page);
 }
 
