@@ -88,6 +88,18 @@ test('empty company', async ({ app }) => {
   await captureScreen(app, 'my-reports-empty');
 });
 
+test('a synced report opened offline', async ({ app }) => {
+  const { operator } = await createCompany('modules');
+  await app.signIn(operator);
+  await app.fileReport({ reference: 'PO-1008', photoCount: 2 });
+  await expect(app.getByRole('button', 'All sent')).toBeVisible();
+  await app.setOffline(true);
+  await app.openTab('My reports');
+  await app.pressButton(/PO-1008/);
+  await expect(app.getByText('Photo shows when online')).toHaveCount(2);
+  await captureScreen(app, 'detail-photos-offline');
+});
+
 test('sync states', async ({ app }) => {
   const { operator } = await createCompany('reports');
   await app.signIn(operator);

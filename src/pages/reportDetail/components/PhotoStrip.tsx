@@ -32,7 +32,7 @@ export function PhotoStrip({ report, values, record }: PhotoStripProps): ReactNo
   if (photos.length === 0) {
     return null;
   }
-  const height = photos.length > 2 ? 112 : 160;
+  const minHeight = photos.length > 2 ? 112 : 160;
   return (
     <View style={styles.strip}>
       {photos.map((photo, index) => (
@@ -42,7 +42,7 @@ export function PhotoStrip({ report, values, record }: PhotoStripProps): ReactNo
           style={index === 0 ? styles.firstTile : styles.tile}
           onPress={() => setViewedIndex(index)}
         >
-          <ReportPhoto photo={photo} size="card" style={[styles.photo, { height }]} />
+          <ReportPhoto photo={photo} size="card" style={[styles.photo, { minHeight }]} />
         </Touchable>
       ))}
       {viewedIndex !== null && (
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   firstTile: { flexGrow: 1, flexBasis: '55%' },
   tile: { flexGrow: 1, flexBasis: '34%' },
-  photo: { padding: SPACING.small, borderRadius: RADIUS.card },
+  photo: { flexGrow: 1, padding: SPACING.small, borderRadius: RADIUS.card },
 });
